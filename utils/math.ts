@@ -1,0 +1,7 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+export function convertDbToGain(levelDb: number): number {
+  return 10 ** (levelDb / 20);
+}
