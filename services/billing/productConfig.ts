@@ -1,0 +1,14 @@
+import type { BillingPeriod } from './billing';
+
+interface ProductConfig {
+  /** The same in App Store Connect and the Play Console. */
+  id: string;
+  /** Must match the store's period: Google Play gives the app no expiry date. */
+  period: BillingPeriod;
+}
+
+/** In the order in which the paywall lists them. */
+export const SUBSCRIPTION_PRODUCTS: readonly ProductConfig[] = [
+  { id: 'duskwell.yearly', period: { unit: 'year', count: 1 } },
+  { id: 'duskwell.monthly', period: { unit: 'month', count: 1 } },
+];
