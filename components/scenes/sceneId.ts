@@ -1,0 +1,3 @@
+import type { SoundFamily } from '@/domain/sound';
+
+export type SceneId = SoundFamily | 'dawn';
