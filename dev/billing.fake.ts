@@ -22,11 +22,11 @@ export interface FakeBilling extends Billing {
   getMode(): FakeBillingMode;
 }
 
-const PRODUCTS: Product[] = SUBSCRIPTION_PRODUCTS.map(({ id, period }) =>
-  period.unit === 'year'
-    ? { id, period, title: 'Duskwell Yearly', displayPrice: '$19.99' }
-    : { id, period, title: 'Duskwell Monthly', displayPrice: '$2.99' },
-);
+const PRODUCTS: Product[] = SUBSCRIPTION_PRODUCTS.map((product) => ({
+  ...product,
+  title: 'Duskwell, yearly',
+  displayPrice: '$19.99',
+}));
 
 function isAccountMode(mode: FakeBillingMode): mode is AccountMode {
   return ACCOUNT_MODES.some((accountMode) => accountMode === mode);

@@ -1,10 +1,16 @@
-import * as Notifications from 'expo-notifications';
+import {
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 
 import { BACKSTOP_ALARM_ID } from './alarmScheduler';
 
 /** Without a handler, expo-notifications drops whatever arrives while the app is in the foreground. */
 export function enableForegroundNotifications(): void {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async ({ request }) => {
       const isBackstop = request.identifier === BACKSTOP_ALARM_ID;
       return {
@@ -18,18 +24,18 @@ export function enableForegroundNotifications(): void {
 }
 
 export async function hasNotificationPermission(): Promise<boolean> {
-  return (await Notifications.getPermissionsAsync()).granted;
+  return (await getPermissionsAsync()).granted;
 }
 
 /** Prompts only while the system still allows a prompt. */
 export async function requestNotificationAccess(): Promise<boolean> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { granted, canAskAgain } = await getPermissionsAsync();
   if (granted || !canAskAgain) return granted;
-  return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true } })).granted;
+  return (await requestPermissionsAsync({ ios: { allowAlert: true } })).granted;
 }
 
 /** Removes the notification whether it is still scheduled or already presented. */
 export async function removeNotification(identifier: string): Promise<void> {
-  await Notifications.cancelScheduledNotificationAsync(identifier);
-  await Notifications.dismissNotificationAsync(identifier);
+  await cancelScheduledNotificationAsync(identifier);
+  await dismissNotificationAsync(identifier);
 }

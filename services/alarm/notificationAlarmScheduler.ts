@@ -1,4 +1,16 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidAudioContentType,
+  AndroidAudioUsage,
+  AndroidImportance,
+  AndroidNotificationPriority,
+  AndroidNotificationVisibility,
+  getExactAlarmPermissionsAsync,
+  getNotificationChannelAsync,
+  requestExactAlarmPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 
 import { i18n } from '@/i18n';
 
@@ -14,31 +26,31 @@ import {
 export const BACKSTOP_CHANNEL_ID = 'backstop-alarm';
 
 async function createBackstopChannel(soundFileName: string): Promise<void> {
-  await Notifications.setNotificationChannelAsync(BACKSTOP_CHANNEL_ID, {
+  await setNotificationChannelAsync(BACKSTOP_CHANNEL_ID, {
     name: i18n.t('notifications.backstop.channelName'),
-    importance: Notifications.AndroidImportance.MAX,
+    importance: AndroidImportance.MAX,
     sound: soundFileName,
     audioAttributes: {
-      usage: Notifications.AndroidAudioUsage.ALARM,
-      contentType: Notifications.AndroidAudioContentType.SONIFICATION,
+      usage: AndroidAudioUsage.ALARM,
+      contentType: AndroidAudioContentType.SONIFICATION,
     },
     enableVibrate: false,
-    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
+    lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
     showBadge: false,
   });
 }
 
 /** The user can block or silence one channel while notifications stay permitted. */
 async function isBackstopChannelMuted(): Promise<boolean> {
-  const channel = await Notifications.getNotificationChannelAsync(BACKSTOP_CHANNEL_ID);
+  const channel = await getNotificationChannelAsync(BACKSTOP_CHANNEL_ID);
   if (!channel) return false;
-  return channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null;
+  return channel.importance < AndroidImportance.DEFAULT || channel.sound === null;
 }
 
 async function hasPermission(): Promise<boolean> {
   return (
     (await hasNotificationPermission()) &&
-    (await Notifications.getExactAlarmPermissionsAsync()).granted &&
+    (await getExactAlarmPermissionsAsync()).granted &&
     !(await isBackstopChannelMuted())
   );
 }
@@ -54,7 +66,7 @@ export function createNotificationAlarmScheduler(soundFileName: string): AlarmSc
     async requestPermission() {
       await createBackstopChannel(soundFileName);
       if (!(await requestNotificationAccess())) return false;
-      await Notifications.requestExactAlarmPermissionsAsync();
+      await requestExactAlarmPermissionsAsync();
       return hasPermission();
     },
 
@@ -64,16 +76,16 @@ export function createNotificationAlarmScheduler(soundFileName: string): AlarmSc
         throw new Error(`Cannot schedule an alarm at timeMs=${timeMs}: a permission is missing.`);
       }
       await createBackstopChannel(soundFileName);
-      return Notifications.scheduleNotificationAsync({
+      return scheduleNotificationAsync({
         identifier: BACKSTOP_ALARM_ID,
         content: {
           title: i18n.t('notifications.backstop.title'),
           body: i18n.t('notifications.backstop.body'),
           sound: soundFileName,
-          priority: Notifications.AndroidNotificationPriority.MAX,
+          priority: AndroidNotificationPriority.MAX,
         },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: timeMs,
           channelId: BACKSTOP_CHANNEL_ID,
           delivery: 'alarmClock',

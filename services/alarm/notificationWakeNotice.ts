@@ -1,4 +1,10 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
@@ -15,10 +21,10 @@ const CHANNEL_ID = 'wake-notice';
 
 async function createNoticeChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('notifications.wakeNotice.channelName'),
     // A lower importance would hide the notice from the lock screen.
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
     sound: null,
     enableVibrate: false,
     showBadge: false,
@@ -36,7 +42,7 @@ export function createNotificationWakeNotice(): WakeNotice {
     async schedule(timeMs) {
       if (!(await hasNotificationPermission())) return;
       await createNoticeChannel();
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: NOTICE_ID,
         content: {
           title: i18n.t('notifications.wakeNotice.title'),
@@ -44,7 +50,7 @@ export function createNotificationWakeNotice(): WakeNotice {
           sound: false,
         },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: timeMs,
           channelId: CHANNEL_ID,
         },
@@ -55,7 +61,7 @@ export function createNotificationWakeNotice(): WakeNotice {
 
     onOpen(listener) {
       // The notice and the backstop are the app's only notifications.
-      const subscription = Notifications.addNotificationResponseReceivedListener(() => listener());
+      const subscription = addNotificationResponseReceivedListener(() => listener());
       return () => subscription.remove();
     },
   };

@@ -7,8 +7,6 @@ interface ProductConfig {
   period: BillingPeriod;
 }
 
-/** In the order in which the paywall lists them. */
 export const SUBSCRIPTION_PRODUCTS: readonly ProductConfig[] = [
   { id: 'duskwell.yearly', period: { unit: 'year', count: 1 } },
-  { id: 'duskwell.monthly', period: { unit: 'month', count: 1 } },
 ];
