@@ -1,0 +1,51 @@
+import { convertSecToSamples, SAMPLE_RATE } from './signal';
+
+/** One damped resonance. */
+export interface Mode {
+  frequencyHz: number;
+  /** Time to decay by 60 dB. */
+  decaySec: number;
+  amplitude: number;
+}
+
+/** Impulse response of `modes`, as long as the longest decay. Modes above 24 kHz are skipped. */
+export function renderModes(modes: readonly Mode[]): Float32Array {
+  const event = new Float32Array(
+    convertSecToSamples(Math.max(...modes.map((mode) => mode.decaySec))),
+  );
+  for (const { frequencyHz, decaySec, amplitude } of modes) {
+    if (frequencyHz >= SAMPLE_RATE / 2) continue;
+    const step = (2 * Math.PI * frequencyHz) / SAMPLE_RATE;
+    const radius = 0.001 ** (1 / (decaySec * SAMPLE_RATE));
+    const feedback1 = 2 * radius * Math.cos(step);
+    const feedback2 = radius * radius;
+    // A mode is rendered down to -90 dB, unless the event ends first.
+    const end = Math.min(event.length, convertSecToSamples(1.5 * decaySec));
+    let previous = 0;
+    let current = amplitude * radius * Math.sin(step);
+    for (let index = 1; index < end; index++) {
+      event[index]! += current;
+      const next = feedback1 * current - feedback2 * previous;
+      previous = current;
+      current = next;
+    }
+  }
+  return event;
+}
+
+/** Applies raised-cosine fades to both ends of `event` in place, and returns it. */
+export function fadeEvent(
+  event: Float32Array,
+  fadeInSec: number,
+  fadeOutSec: number,
+): Float32Array {
+  const fadeInLength = Math.min(event.length, convertSecToSamples(fadeInSec));
+  const fadeOutLength = Math.min(event.length, convertSecToSamples(fadeOutSec));
+  for (let index = 0; index < fadeInLength; index++) {
+    event[index]! *= (1 - Math.cos((Math.PI * index) / fadeInLength)) / 2;
+  }
+  for (let index = 0; index < fadeOutLength; index++) {
+    event[event.length - 1 - index]! *= (1 - Math.cos((Math.PI * index) / fadeOutLength)) / 2;
+  }
+  return event;
+}

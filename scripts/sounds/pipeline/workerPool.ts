@@ -1,0 +1,52 @@
+import { type ChildProcess, fork } from 'node:child_process';
+
+export type TaskOutcome<Result> =
+  { status: 'completed'; result: Result; cpuSec: number } | { status: 'failed'; message: string };
+
+function sendTask<Result>(worker: ChildProcess, task: object): Promise<TaskOutcome<Result>> {
+  return new Promise((resolve, reject) => {
+    const handleExit = (code: number | null, signal: string | null): void =>
+      reject(new Error(`Worker exited with ${signal ?? code} on task ${JSON.stringify(task)}`));
+    worker.once('exit', handleExit);
+    worker.once('message', (outcome) => {
+      worker.off('exit', handleExit);
+      resolve(outcome as TaskOutcome<Result>);
+    });
+    worker.send(task);
+  });
+}
+
+/** Runs `tasks` in up to `jobCount` processes of the module `workerPath`, which calls `serveTasks`. */
+export async function runTasks<Task extends object, Result>(
+  workerPath: string,
+  tasks: readonly Task[],
+  jobCount: number,
+  onOutcome: (task: Task, outcome: TaskOutcome<Result>) => void,
+): Promise<void> {
+  const queue = [...tasks];
+  const drainQueue = async (): Promise<void> => {
+    const worker = fork(workerPath, { serialization: 'advanced' });
+    try {
+      for (let task = queue.shift(); task; task = queue.shift()) {
+        onOutcome(task, await sendTask<Result>(worker, task));
+      }
+    } finally {
+      worker.kill();
+    }
+  };
+  await Promise.all(Array.from({ length: Math.min(jobCount, tasks.length) }, drainQueue));
+}
+
+export function serveTasks<Task, Result>(handleTask: (task: Task) => Promise<Result>): void {
+  const runTask = async (task: Task): Promise<TaskOutcome<Result>> => {
+    const startUsage = process.cpuUsage();
+    try {
+      const result = await handleTask(task);
+      const { user, system } = process.cpuUsage(startUsage);
+      return { status: 'completed', result, cpuSec: (user + system) / 1e6 };
+    } catch (error) {
+      return { status: 'failed', message: error instanceof Error ? error.message : String(error) };
+    }
+  };
+  process.on('message', async (task) => process.send?.(await runTask(task as Task)));
+}

@@ -1,0 +1,3 @@
+import type { SoundPreset } from './preset';
+
+export const LULLABY_PRESETS: SoundPreset[] = [];

@@ -1,0 +1,3 @@
+import type { SoundPreset } from './preset';
+
+export const TRAVEL_PRESETS: SoundPreset[] = [];

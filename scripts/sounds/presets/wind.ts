@@ -1,0 +1,3 @@
+import type { SoundPreset } from './preset';
+
+export const WIND_PRESETS: SoundPreset[] = [];
