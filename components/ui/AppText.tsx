@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { colors, maxFontScales, typography, type ColorName, type TextVariant } from '@/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);

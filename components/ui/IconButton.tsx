@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, sizes, type IconName } from '@/theme';
+
+import { AppPressable, type AppPressableProps } from './AppPressable';
+import { Icon } from './Icon';
+
+type IconButtonVariant = 'plain' | 'glass' | 'dark' | 'primary';
+
+const ICON_COLORS: Record<IconButtonVariant, string> = {
+  plain: colors.textSecondary,
+  glass: colors.text,
+  dark: colors.text,
+  primary: colors.onAccent,
+};
+
+interface IconButtonProps extends Omit<AppPressableProps, 'children'> {
+  icon: IconName;
+  /** The accessible name. */
+  label: string;
+  variant?: IconButtonVariant;
+  /** Diameter of the visible circle. The touch target is never smaller than 44 points. */
+  size?: number;
+  iconSize?: number;
+  color?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  size = sizes.touchTarget,
+  iconSize = Math.round(size / 2),
+  color = ICON_COLORS[variant],
+  style,
+  ...pressableProps
+}: IconButtonProps): ReactElement {
+  return (
+    <AppPressable
+      aria-label={label}
+      style={[styles.target, style]}
+      pressedStyle={styles.pressed}
+      {...pressableProps}
+    >
+      <View style={[styles.circle, styles[variant], { width: size, height: size }]}>
+        <Icon name={icon} size={iconSize} color={color} />
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  pressed: { opacity: 0.7, transform: [{ scale: 0.94 }] },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  plain: {},
+  glass: { backgroundColor: colors.glassStrong },
+  dark: { backgroundColor: colors.scrim },
+  primary: { backgroundColor: colors.accent, boxShadow: shadows.accentGlow },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputBox } from './InputBox';
+
+interface SearchFieldProps {
+  /** The accessible name, and the default `placeholder`. */
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+  style,
+}: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="magnify" size={22} color={colors.textSecondary} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            iconSize={18}
+            label={t('common.clearSearch')}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+      style={[styles.field, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingRight: spacing.xs, borderRadius: radii.pill },
+});
