@@ -91,13 +91,14 @@ function Background(): ReactElement {
       />
       <Path d={ripplePath} fill="none" stroke="#a9cdf5" strokeWidth={0.7} opacity={0.34} />
       <Reflection x={52} y={452} width={46} height={48} color="#ffc583" />
+      <Path d="M70 449q40-9 90-7t130 4q40 6 70 18-150 8-250-6Z" fill="#0c1c37" />
       <Cabin />
       <Pines
         trees={[
           [-150, 500, 170],
           [-112, 500, 105],
-          [138, 462, 112],
-          [300, 500, 190],
+          [142, 452, 104],
+          [290, 460, 150],
         ]}
         color="#0c1c37"
       />
@@ -133,7 +134,7 @@ function Foreground(): ReactElement {
         [560, 590, 340],
       ]}
       color="#07101f"
-    />
+    /></>
   );
 }
 

@@ -83,7 +83,7 @@ export function createPinePath(base: Point, height: number): string {
         { x: base.x + reach * innerReach, y: y - tierHeight * 0.14 },
       ];
     });
-  const trunkEnd = { x: base.x, y: base.y + height * 0.3 };
+  const trunkEnd = { x: base.x, y: base.y + height * 0.12 };
   const outline = [{ x: base.x, y: top }, ...createSide(1), trunkEnd, ...createSide(-1).reverse()];
   return `${createPolylinePath(outline)}Z`;
 }

@@ -37,7 +37,7 @@ export function Moon({ x, y, radius, tint, phase = 'full' }: MoonProps): ReactEl
       <GradientPath
         d={createOutline({ x, y }, radius)}
         stops={[
-          [y - radius, '#eef0f4'],
+          [y - radius, '#e2e6ee'],
           [y + radius * 1.5, tint],
         ]}
       />

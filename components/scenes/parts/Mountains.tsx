@@ -21,8 +21,8 @@ function createEdge(peak: Point, baseY: number, slope: number): Point[] {
   return createRange(SEGMENT_COUNT + 1).map((index) => {
     const drop = (height * index) / SEGMENT_COUNT;
     const offset = getRandom(peak.x + Math.round(slope * 10), index) - 0.5;
-    const jitter = index === 0 ? 0 : offset * height * 0.17;
-    return { x: peak.x + drop * slope * (0.75 + index * 0.05) + jitter, y: peak.y + drop };
+    const jitter = index === 0 ? 0 : offset * height * 0.12;
+    return { x: peak.x + drop * slope * (0.95 + index * 0.03) + jitter, y: peak.y + drop };
   });
 }
 
