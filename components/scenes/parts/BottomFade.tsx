@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { GradientBand } from './GradientBand';
+import { colors } from '@/theme';
 
-const BACKGROUND = '#0a0e1a';
+import { GradientBand } from './GradientBand';
 
 interface BottomFadeProps {
   top: number;
@@ -15,11 +15,11 @@ export function BottomFade({ top, bottom }: BottomFadeProps): ReactElement {
   return (
     <GradientBand
       stops={[
-        [top, BACKGROUND, 0],
-        [top + height * 0.1, BACKGROUND, 0.14],
-        [top + height * 0.3, BACKGROUND, 0.58],
-        [top + height * 0.6, BACKGROUND, 0.86],
-        [bottom, BACKGROUND],
+        [top, colors.background, 0],
+        [top + height * 0.1, colors.background, 0.14],
+        [top + height * 0.3, colors.background, 0.58],
+        [top + height * 0.6, colors.background, 0.86],
+        [bottom, colors.background],
       ]}
     />
   );
