@@ -111,7 +111,7 @@ export function Fader({
         }
       }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={style}
+      style={[styles.fader, style]}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View style={styles.target}>
@@ -131,6 +131,7 @@ export function Fader({
 }
 
 const styles = StyleSheet.create({
+  fader: { borderRadius: radii.pill },
   target: {
     height: sizes.touchTarget,
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -37,7 +37,6 @@ export function ModalFrame({
     <Modal
       aria-label={label}
       isVisible={visible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       onModalHide={() => onHidden?.()}
@@ -47,7 +46,14 @@ export function ModalFrame({
       animationOutTiming={motion.exitMs}
       backdropTransitionInTiming={motion.enterMs}
       backdropTransitionOutTiming={motion.exitMs}
-      backdropColor={colors.backdrop}
+      // The default backdrop is an unnamed focusable control for assistive technology.
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.backdrop}
+        />
+      }
       deviceWidth={width}
       // Android's window height can exclude the system bars, which the backdrop must also cover.
       deviceHeight={height * 2}
@@ -74,6 +80,7 @@ const RetainedContent = memo(
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   layer: { flex: 1, pointerEvents: 'box-none' },
   closing: { pointerEvents: 'box-only' },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },

@@ -66,7 +66,7 @@ function SheetPanel({
   const { gesture, translateY } = useSwipeToClose(onClose, !isTablet);
   const placementStyle = isTablet
     ? [styles.centered, { marginVertical: insets.top + spacing.xl }]
-    : { marginTop: insets.top + spacing.md, paddingBottom: Math.max(insets.bottom, spacing.lg) };
+    : { marginTop: insets.top + spacing.md, paddingBottom: Math.max(insets.bottom, spacing.xl) };
 
   return (
     <Animated.View
@@ -107,6 +107,8 @@ function SheetPanel({
       </View>
       {scrollable ? (
         <ScrollView
+          // A body of plain text must still scroll with a keyboard.
+          tabIndex={0}
           alwaysBounceVertical={false}
           indicatorStyle="white"
           keyboardShouldPersistTaps="handled"
