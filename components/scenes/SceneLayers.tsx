@@ -3,6 +3,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { type Bounds, expandBounds } from './geometry/viewport';
 import { MotionView } from './MotionView';
 import { BottomFade } from './parts/BottomFade';
+import { SideFade } from './parts/SideFade';
 import type { Scene } from './scene';
 import { SceneCanvas } from './SceneCanvas';
 
@@ -41,6 +42,7 @@ export const SceneLayers = memo(function SceneLayers({
       foreground: (
         <SceneCanvas viewport={viewport}>
           <scene.Foreground />
+          {viewport.width > viewport.height && <SideFade />}
           <BottomFade top={470} bottom={660} />
         </SceneCanvas>
       ),

@@ -93,8 +93,8 @@ function Background(): ReactElement {
         ]}
       />
       <Stars seed={96} />
-      <CloudBank seed={3} y={440} lobeRadius={26} colors={['#8064ad', '#4b387f']} />
-      <CloudBank seed={8} y={474} lobeRadius={22} colors={['#6a52a0', '#382a6a']} />
+      <CloudBank seed={3} y={440} lobeRadius={26} colors={['#8064ad', '#382a6e']} />
+      <CloudBank seed={8} y={474} lobeRadius={22} colors={['#8468b8', '#33266a']} />
       <MusicBox />
     </>
   );
@@ -140,7 +140,7 @@ function Mobile(): ReactElement {
 }
 
 function Foreground(): ReactElement {
-  return <CloudBank seed={15} y={508} lobeRadius={26} colors={['#57438e', '#221a4c']} />;
+  return <CloudBank seed={15} y={508} lobeRadius={26} colors={['#7059ab', '#2a2058']} />;
 }
 
 export const LULLABIES_SCENE: Scene = {

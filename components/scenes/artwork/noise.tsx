@@ -26,10 +26,10 @@ interface AuroraProps {
 /** Translucent bands of growing height add up to a fade that follows the curved base. */
 function Aurora({ seed, getBaseY, height, colors, opacity }: AuroraProps): ReactElement {
   const viewport = useViewport();
-  const columns = sampleColumns(viewport, 5).map((x) => ({
+  const columns = sampleColumns(viewport, 7).map((x) => ({
     x,
     y: getBaseY(x),
-    rayHeight: height * (0.7 + 0.18 * getNoise(seed, x / 40) + 0.14 * getNoise(seed + 1, x / 8)),
+    rayHeight: height * (0.7 + 0.18 * getNoise(seed, x / 40) + 0.14 * getNoise(seed + 1, x / 10)),
   }));
   const createBandPath = (index: number): string => {
     const reach = ((index + 1) / BAND_COUNT) ** 1.5;
@@ -119,6 +119,7 @@ function Foreground(): ReactElement {
       />
       <Glow x={-10} y={470} radius={190} radiusY={18} color="#62f0cf" opacity={0.45} />
       <Ripples seed={12} count={130} top={458} bottom={550} color="#9df0e0" opacity={0.32} />
+      <Ridge seed={29} y={526} amplitude={8} pineHeight={34} colors={['#080d24', '#080d24']} />
       <Pines
         trees={[
           [-188, 530, 140],

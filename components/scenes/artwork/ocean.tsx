@@ -47,7 +47,7 @@ function Swell({ y, wavelength, colors }: SwellProps): ReactElement {
       <GradientPath
         d={`${createPolylinePath([...crest, ...foamEdge.reverse()])}Z`}
         stops={[
-          [y - amplitude, '#b8c6ff', 0.55],
+          [y - amplitude, '#b8c6ff', 0.48],
           [y + amplitude * 0.6, '#b8c6ff', 0],
         ]}
       />

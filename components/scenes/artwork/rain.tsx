@@ -18,6 +18,8 @@ import { useViewport } from '../SceneCanvas';
 /** The drops repeat at this offset, so that translating by it loops without a jump. */
 const TILE_OFFSET = { x: -30, y: 190 };
 const TILE_COUNT = 5;
+const SHORE_PATH =
+  'M70 449q40-9 90-7t130 4q40 6 70 18-150 8-250-6ZM-420 490q250 0 320 28t50 50H-420Z';
 
 function Cabin(): ReactElement {
   return (
@@ -91,7 +93,7 @@ function Background(): ReactElement {
       />
       <Path d={ripplePath} fill="none" stroke="#a9cdf5" strokeWidth={0.7} opacity={0.34} />
       <Reflection x={52} y={452} width={46} height={48} color="#ffc583" />
-      <Path d="M70 449q40-9 90-7t130 4q40 6 70 18-150 8-250-6Z" fill="#0c1c37" />
+      <Path d={SHORE_PATH} fill="#0c1c37" />
       <Cabin />
       <Pines
         trees={[

@@ -97,7 +97,7 @@ function Background(): ReactElement {
           [520, 286],
         ]}
         baseY={420}
-        colors={['#2a2e5d', '#7678ae', '#5c5b90']}
+        colors={['#1b1f49', '#7678ae', '#4c4c82']}
       />
       <Ridge seed={28} y={450} amplitude={10} pineHeight={20} colors={['#434579', '#62629a']} />
       <Ridge seed={38} y={486} amplitude={12} pineHeight={30} colors={['#2e3162', '#454879']} />

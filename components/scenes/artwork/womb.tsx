@@ -128,8 +128,19 @@ function Baby(): ReactElement {
 }
 
 function Foreground(): ReactElement {
+  const ripplePath = joinPaths([200, 250, 310], (radius) =>
+    createEllipsePath({ x: 0, y: 440 + radius * 0.25 }, radius, radius * 0.14),
+  );
   return (
     <>
+      <Path d={ripplePath} fill="none" stroke="#f0a3bd" strokeOpacity={0.3} />
+      <GradientPath
+        d={createPetalPath(180, [-177, -3])}
+        stops={[
+          [456, '#7f3563'],
+          [506, '#2a1233'],
+        ]}
+      />
       <Baby />
       <GradientPath
         d="M-92 394C-70 450 70 462 92 394 96 452 50 482 0 482S-96 452-92 394Z"
@@ -144,13 +155,6 @@ function Foreground(): ReactElement {
         stops={[
           [440, '#a8517a'],
           [492, '#41193f'],
-        ]}
-      />
-      <GradientPath
-        d={createPetalPath(185, [177, 3]) + createPetalPath(110, [150, 30])}
-        stops={[
-          [465, '#6f2e5b'],
-          [530, '#2a1233'],
         ]}
       />
     </>

@@ -42,3 +42,7 @@ export function containsPoint(bounds: Bounds, { x, y }: Point): boolean {
   const isInsideX = x >= bounds.x && x <= bounds.x + bounds.width;
   return isInsideX && y >= bounds.y && y <= bounds.y + bounds.height;
 }
+
+export function overlapsHorizontally(bounds: Bounds, centerX: number, radius: number): boolean {
+  return centerX + radius >= bounds.x && centerX - radius <= bounds.x + bounds.width;
+}

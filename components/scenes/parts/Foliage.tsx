@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { createEllipsePath, createLeafPath, joinPaths } from '../geometry/paths';
 import { createRange, getRandom } from '../geometry/sampling';
+import { overlapsHorizontally } from '../geometry/viewport';
+import { useViewport } from '../SceneCanvas';
 import { GradientPath } from './GradientPath';
 
 interface FoliageProps {
@@ -13,7 +15,11 @@ interface FoliageProps {
 
 /** Tree crowns or shrubs: each cluster is a solid core with a fringe of leaves. */
 export function Foliage({ clusters, colors, spreadDeg = 360 }: FoliageProps): ReactElement {
-  const path = joinPaths(clusters, ([x, y, radiusX, radiusY]) => {
+  const viewport = useViewport();
+  const visibleClusters = clusters.filter(([x, , radiusX]) =>
+    overlapsHorizontally(viewport, x, radiusX * 1.5),
+  );
+  const path = joinPaths(visibleClusters, ([x, y, radiusX, radiusY]) => {
     const leafPath = joinPaths(createRange(Math.round((radiusX + radiusY) * 1.6)), (index) => {
       const distance = 0.66 + 0.42 * getRandom(x, index) ** 2;
       const start = {

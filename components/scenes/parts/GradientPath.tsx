@@ -1,16 +1,17 @@
 import { type ReactElement, useId } from 'react';
-import { Defs, LinearGradient, Path, type PathProps, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 /** `position` is a scene coordinate on the gradient's axis. */
 export type GradientStop = readonly [position: number, color: string, opacity?: number];
 
-interface GradientPathProps extends Pick<PathProps, 'd' | 'opacity' | 'transform'> {
+interface GradientPathProps {
+  d: string;
   /** In ascending order of position. */
   stops: readonly GradientStop[];
   axis?: 'x' | 'y';
 }
 
-export function GradientPath({ stops, axis = 'y', ...pathProps }: GradientPathProps): ReactElement {
+export function GradientPath({ d, stops, axis = 'y' }: GradientPathProps): ReactElement {
   const gradientId = useId();
   const positions = stops.map(([position]) => position);
   const start = Math.min(...positions);
@@ -32,7 +33,7 @@ export function GradientPath({ stops, axis = 'y', ...pathProps }: GradientPathPr
           ))}
         </LinearGradient>
       </Defs>
-      <Path {...pathProps} fill={`url(#${gradientId})`} />
+      <Path d={d} fill={`url(#${gradientId})`} />
     </>
   );
 }

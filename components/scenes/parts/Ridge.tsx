@@ -16,8 +16,18 @@ interface RidgeProps {
   pineHeight?: number;
 }
 
-export function Ridge({ seed, y, amplitude, colors, pineHeight = 0 }: RidgeProps): ReactElement {
+export function Ridge({
+  seed,
+  y,
+  amplitude,
+  colors,
+  pineHeight = 0,
+}: RidgeProps): ReactElement | null {
   const viewport = useViewport();
+  if (y - amplitude - pineHeight > viewport.y + viewport.height) {
+    return null;
+  }
+
   const getCrestY = (x: number): number =>
     y + amplitude * (getNoise(seed, x / 130) + 0.25 * getNoise(seed + 1, x / 47 + 0.5));
 
