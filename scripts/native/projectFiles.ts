@@ -1,0 +1,37 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+
+/** Returns absolute paths. */
+export function listModuleSources(extension: '.kt' | '.swift'): string[] {
+  const modulesDirectory = path.join(PROJECT_ROOT, 'modules');
+  return readdirSync(modulesDirectory, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith(extension) && !file.split(path.sep).includes('build'))
+    .map((file) => path.join(modulesDirectory, file));
+}
+
+/** Returns the absolute paths of the installed files that patches/ modifies. */
+export function listPatchedSources(extension: '.kt' | '.swift'): string[] {
+  const patchesDirectory = path.join(PROJECT_ROOT, 'patches');
+  return readdirSync(patchesDirectory)
+    .flatMap((patch) => readFileSync(path.join(patchesDirectory, patch), 'utf8').split('\n'))
+    .filter((line) => line.startsWith('+++ b/') && line.endsWith(extension))
+    .map((line) => path.join(PROJECT_ROOT, line.slice('+++ b/'.length)));
+}
+
+/** Runs a command of the `expo` package offline and returns its standard output. */
+export function runExpoCommand(
+  binary: 'cli' | 'autolinking',
+  commandArguments: string[],
+  workingDirectory: string,
+): string {
+  const binaryPath = path.join(PROJECT_ROOT, 'node_modules/expo/bin', binary);
+  return execFileSync(process.execPath, [binaryPath, ...commandArguments], {
+    cwd: workingDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
