@@ -4,7 +4,9 @@ import { AAC_FRAME_LENGTH } from '../analysis/limits';
 import { createStereo, SAMPLE_RATE, type Stereo, wrapIndex } from '../dsp/signal';
 
 const RAW_FORMAT = ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', '2'];
-const WRAP_FRAME_COUNT = 8;
+/** The encoder's rate control takes about 20 s to settle; until then the treble is up to 2 dB lower. */
+const PRE_ROLL_FRAME_COUNT = 1024;
+const POST_ROLL_FRAME_COUNT = 4;
 
 /** Output options that keep version strings out of a file, so that builds are reproducible. */
 export const BIT_EXACT_OPTIONS = ['-fflags', '+bitexact', '-flags:a', '+bitexact'];
@@ -27,18 +29,19 @@ export function runFfmpeg(options: string[], input?: Float32Array): Buffer {
  * extra packets are dropped, except for the one priming packet that the edit list skips.
  */
 export function encodeLoop({ left, right }: Stereo, path: string): void {
-  const wrapLength = WRAP_FRAME_COUNT * AAC_FRAME_LENGTH;
-  const samples = new Float32Array(2 * (left.length + 2 * wrapLength));
-  let position = wrapIndex(-wrapLength, left.length);
+  const preRollLength = PRE_ROLL_FRAME_COUNT * AAC_FRAME_LENGTH;
+  const postRollLength = POST_ROLL_FRAME_COUNT * AAC_FRAME_LENGTH;
+  const samples = new Float32Array(2 * (preRollLength + left.length + postRollLength));
+  let position = wrapIndex(-preRollLength, left.length);
   for (let index = 0; index < samples.length; index += 2) {
     samples[index] = left[position]!;
     samples[index + 1] = right[position]!;
     if (++position === left.length) position = 0;
   }
-  const lastPacket = WRAP_FRAME_COUNT + left.length / AAC_FRAME_LENGTH;
+  const lastPacket = PRE_ROLL_FRAME_COUNT + left.length / AAC_FRAME_LENGTH;
   const packetFilters = [
-    `noise=amount=0:drop=not(between(n\\,${WRAP_FRAME_COUNT}\\,${lastPacket}))`,
-    `setts=ts=TS-${wrapLength}`,
+    `noise=amount=0:drop=not(between(n\\,${PRE_ROLL_FRAME_COUNT}\\,${lastPacket}))`,
+    `setts=ts=TS-${preRollLength}`,
   ];
   runFfmpeg(
     [
