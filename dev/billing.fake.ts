@@ -11,7 +11,7 @@ const RESPONSE_MODES = ['slow', 'offline', 'refuse', 'pending', 'cancel'] as con
 
 export const FAKE_BILLING_MODES = [...ACCOUNT_MODES, ...RESPONSE_MODES];
 export const FAKE_REFUSAL_MESSAGE = 'Your payment method was declined.';
-export const FAKE_SLOW_RESPONSE_MS = 5 * SECOND_MS;
+const FAKE_SLOW_RESPONSE_MS = 5 * SECOND_MS;
 
 type AccountMode = (typeof ACCOUNT_MODES)[number];
 export type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
