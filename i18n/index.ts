@@ -5,6 +5,7 @@ import common from '@/locales/en/common.json';
 import legal from '@/locales/en/legal.json';
 import library from '@/locales/en/library.json';
 import log from '@/locales/en/log.json';
+import messages from '@/locales/en/messages.json';
 import mixer from '@/locales/en/mixer.json';
 import night from '@/locales/en/night.json';
 import notifications from '@/locales/en/notifications.json';
@@ -19,6 +20,7 @@ const translation = {
   legal,
   library,
   log,
+  messages,
   mixer,
   night,
   notifications,

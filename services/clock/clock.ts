@@ -3,4 +3,8 @@ export interface Clock {
   now(): number;
 }
 
-export const systemClock: Clock = { now: () => Date.now() };
+export interface ZonedClock extends Clock {
+  /** The device's current IANA time zone. */
+  getTimeZone(): string;
+  uses24HourClock(): boolean;
+}

@@ -1,0 +1,41 @@
+import {
+  getBrightnessAsync,
+  restoreSystemBrightnessAsync,
+  setBrightnessAsync,
+} from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+
+import { createTaskQueue } from '@/utils/taskQueue';
+
+import type { Display } from './display';
+
+const DIM_BRIGHTNESS = 0.02;
+const KEEP_AWAKE_TAG = 'night-screen';
+
+export function createSystemDisplay(): Display {
+  const enqueue = createTaskQueue();
+  let originalBrightness: number | null = null;
+
+  async function dim(): Promise<void> {
+    originalBrightness ??= await getBrightnessAsync();
+    await setBrightnessAsync(Math.min(originalBrightness, DIM_BRIGHTNESS));
+  }
+
+  async function restoreBrightness(): Promise<void> {
+    if (originalBrightness === null) return;
+    // Android overrides the window's brightness. iOS changes the system's, which must be set back.
+    if (Platform.OS === 'android') await restoreSystemBrightnessAsync();
+    else await setBrightnessAsync(originalBrightness);
+    originalBrightness = null;
+  }
+
+  return {
+    dim: () => enqueue(dim),
+    restoreBrightness: () => enqueue(restoreBrightness),
+    setKeepAwake: (isEnabled) =>
+      enqueue(() =>
+        isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+      ),
+  };
+}

@@ -1,0 +1,158 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Session } from '@/domain/session/session';
+import type { WakePlan } from '@/domain/session/sessionReducer';
+import {
+  computeWindowStart,
+  findPendingOccurrence,
+  isDismissedByStop,
+  moveOccurrence,
+  type WakeOccurrence,
+  type WakeSetting,
+} from '@/domain/wake';
+import { i18n } from '@/i18n';
+import type { AlarmScheduler } from '@/services/alarm/alarmScheduler';
+import type { WakeNotice } from '@/services/alarm/wakeNotice';
+import type { ZonedClock } from '@/services/clock/clock';
+
+import type { MessageStore } from '../messageStore';
+import type { PreferencesStore } from '../preferencesStore';
+import { createWakeAlarms, type BackstopError } from './wakeAlarms';
+
+export interface WakeState {
+  isBackstopSupported: boolean;
+  /** The wake of the open session. The playback store follows it. */
+  sessionPlan: WakePlan | null;
+  /** May prompt. Resolves to whether the backstop toggle can stay on. */
+  requestBackstopPermission(): Promise<boolean>;
+  /** Also re-arms a skipped wake. A backstop error turns the backstop off, with a message. */
+  saveWake(setting: WakeSetting): Promise<void>;
+  /** Checks the time zone and the alarm permission. Call it on launch and on foreground. */
+  refresh(): Promise<void>;
+  checkTimeZone(): void;
+  handleSessionStart(): WakePlan | null;
+  handleSessionEnd(session: Session): void;
+}
+
+export type WakeStore = StoreApi<WakeState>;
+
+interface WakeDependencies {
+  alarmScheduler: AlarmScheduler;
+  clock: ZonedClock;
+  messageStore: MessageStore;
+  preferencesStore: PreferencesStore;
+  wakeNotice: WakeNotice;
+}
+
+export function createWakeStore(dependencies: WakeDependencies): WakeStore {
+  const { alarmScheduler, clock, messageStore, preferencesStore, wakeNotice } = dependencies;
+  const alarms = createWakeAlarms(alarmScheduler, wakeNotice, preferencesStore);
+  let isSessionOpen = false;
+
+  return createStore<WakeState>((set, get) => {
+    function createPlan(): WakePlan | null {
+      const preferences = preferencesStore.getState();
+      const occurrence = findPendingOccurrence(preferences, clock.getTimeZone(), clock.now());
+      return occurrence && { occurrence, style: preferences.wake.style };
+    }
+
+    function handleBackstopError(error: BackstopError | null): void {
+      if (!error) return;
+      messageStore.getState().showError(i18n.t(`messages.backstop.${error}`));
+      const { wake, update } = preferencesStore.getState();
+      if (error !== 'cancellingFailed') update({ wake: { ...wake, backstopEnabled: false } });
+    }
+
+    function syncNotice(): Promise<void> {
+      const wakeAt = get().sessionPlan?.occurrence.wakeAt ?? null;
+      return wakeAt !== null && wakeAt <= clock.now()
+        ? Promise.resolve()
+        : alarms.syncNotice(wakeAt);
+    }
+
+    /** Arms the backstop for `occurrence` if it is enabled, and otherwise cancels it. */
+    async function syncAlarms(occurrence: WakeOccurrence | undefined): Promise<void> {
+      const isEnabled =
+        preferencesStore.getState().wake.backstopEnabled && alarmScheduler.isSupported();
+      handleBackstopError(
+        await (occurrence && isEnabled ? alarms.armBackstop(occurrence) : alarms.cancelBackstop()),
+      );
+      await syncNotice();
+    }
+
+    /** Scheduling a pending backstop again checks its permission and applies a new time zone. */
+    async function refreshBackstop(): Promise<void> {
+      const { backstop, wake } = preferencesStore.getState();
+      if (!wake.enabled || !wake.backstopEnabled || !alarmScheduler.isSupported()) return;
+
+      const now = clock.now();
+      const occurrence = get().sessionPlan?.occurrence ?? backstop?.occurrence;
+      if (occurrence && now < occurrence.wakeAt) {
+        const moved = isSessionOpen
+          ? occurrence
+          : moveOccurrence(occurrence, clock.getTimeZone(), now);
+        handleBackstopError(await alarms.armBackstop(moved));
+      } else if (!(await alarmScheduler.hasPermission().catch(() => false))) {
+        handleBackstopError('permissionDenied');
+      }
+    }
+
+    return {
+      isBackstopSupported: alarmScheduler.isSupported(),
+      sessionPlan: null,
+
+      requestBackstopPermission: () => alarmScheduler.requestPermission().catch(() => false),
+
+      async saveWake(setting) {
+        preferencesStore.getState().update({ wake: setting, dismissedWakeWallTime: null });
+        const plan = createPlan();
+        if (isSessionOpen) set({ sessionPlan: plan });
+        await syncAlarms(plan?.occurrence);
+        if (!setting.enabled) return;
+        // The system prompt can stay open for any length of time, so it comes last.
+        await wakeNotice.requestPermission().then(syncNotice, console.warn);
+      },
+
+      async refresh() {
+        set({ isBackstopSupported: alarmScheduler.isSupported() });
+        get().checkTimeZone();
+        await refreshBackstop();
+        await syncNotice();
+      },
+
+      checkTimeZone() {
+        const plan = get().sessionPlan;
+        const now = clock.now();
+        // A wake that has begun to sound is not moved.
+        if (!plan || computeWindowStart(plan.occurrence.wakeAt, now) === now) return;
+        const occurrence = moveOccurrence(plan.occurrence, clock.getTimeZone(), now);
+        if (occurrence === plan.occurrence) return;
+        set({ sessionPlan: { ...plan, occurrence } });
+        void syncAlarms(occurrence);
+      },
+
+      handleSessionStart() {
+        const plan = createPlan();
+        isSessionOpen = true;
+        set({ sessionPlan: plan });
+        if (plan) void syncAlarms(plan.occurrence);
+        else if (preferencesStore.getState().wake.enabled) {
+          messageStore.getState().showInfo(i18n.t('messages.wakeSkipped'));
+        }
+        return plan;
+      },
+
+      handleSessionEnd({ wake, end }) {
+        isSessionOpen = false;
+        set({ sessionPlan: null });
+        if (!wake || !end) return;
+        if (end.reason === 'interrupted') return void syncNotice();
+
+        if (isDismissedByStop(wake.occurrence, end.at)) {
+          preferencesStore.getState().update({ dismissedWakeWallTime: wake.occurrence.wallTime });
+        }
+        void syncAlarms(undefined);
+      },
+    };
+  });
+}
