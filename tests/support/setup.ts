@@ -4,6 +4,8 @@ import { setUpTests } from 'react-native-reanimated';
 
 import '@/i18n';
 
+import './audioAssets';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
