@@ -6,6 +6,7 @@ import type { BuildResult } from './pipeline/buildSound';
 import type { BuildTask } from './pipeline/buildWorker';
 import { recordResults } from './pipeline/catalog';
 import { parseGroup, parseJobCount } from './pipeline/options';
+import { buildSupportAssets } from './pipeline/supportAssets';
 import { runTasks } from './pipeline/workerPool';
 import { loadPresets, PRESET_GROUPS } from './presets/registry';
 
@@ -34,14 +35,19 @@ async function runBuild(): Promise<void> {
       family: { type: 'string', multiple: true },
       jobs: { type: 'string' },
       output: { type: 'string' },
+      support: { type: 'boolean' },
     },
   });
   const { id: ids, output: outputDirectory } = values;
   const jobCount = parseJobCount(values.jobs);
+  if (outputDirectory !== undefined) mkdirSync(outputDirectory, { recursive: true });
+  const hasLoopFilter = ids !== undefined || values.family !== undefined;
+  if (values.support || !hasLoopFilter) buildSupportAssets(outputDirectory);
+  if (values.support && !hasLoopFilter) return;
+
   const presets = await loadPresets(values.family?.map(parseGroup) ?? PRESET_GROUPS);
   const unknownId = ids?.find((id) => !presets.some((preset) => preset.id === id));
   if (unknownId !== undefined) throw new Error(`--id "${unknownId}" matches no preset`);
-  if (outputDirectory !== undefined) mkdirSync(outputDirectory, { recursive: true });
 
   const tasks = presets
     .filter(({ id }) => ids?.includes(id) ?? true)

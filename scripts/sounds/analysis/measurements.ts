@@ -2,7 +2,7 @@ import { SAMPLE_RATE, type Stereo } from '../dsp/signal';
 import type { Spectrum } from '../dsp/spectrum';
 import { type BoundaryExcess, measureBoundary } from './boundary';
 import { type Loudness, measureLoudness } from './loudness';
-import { measureSpectrumErrorDb } from './spectrumError';
+import { measureSpectrumErrorDb } from './powerSpectrum';
 import { measureTruePeakDb } from './truePeak';
 
 export interface Measurements extends Loudness, BoundaryExcess {

@@ -7,6 +7,9 @@ const RAW_FORMAT = ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', '2'];
 /** The encoder's rate control takes about 20 s to settle; until then the treble is up to 2 dB lower. */
 const PRE_ROLL_FRAME_COUNT = 1024;
 const POST_ROLL_FRAME_COUNT = 4;
+const MIN_CUTOFF_HZ = 2000;
+/** For a wider signal the encoder chooses its own cutoff. */
+const MAX_CUTOFF_HZ = 14_000;
 
 /** Output options that keep version strings out of a file, so that builds are reproducible. */
 export const BIT_EXACT_OPTIONS = ['-fflags', '+bitexact', '-flags:a', '+bitexact'];
@@ -23,12 +26,20 @@ export function runFfmpeg(options: string[], input?: Float32Array): Buffer {
   return result.stdout;
 }
 
+function getCoderOptions(bandwidthHz: number): string[] {
+  // Temporal noise shaping adds broadband ticks to chirps and other tonal onsets.
+  const options = ['-aac_tns', '0'];
+  if (bandwidthHz > MAX_CUTOFF_HZ) return options;
+  // Given nearly empty treble bands, the coder now and then distorts the loudest tone of a frame.
+  return [...options, '-cutoff', `${Math.round(Math.max(MIN_CUTOFF_HZ, bandwidthHz))}`];
+}
+
 /**
  * Encodes `loop` as AAC-LC. An encoder treats the ends of its input as silence, which leaves a
  * coding error at the loop boundary. So the input is extended periodically on both sides, and the
  * extra packets are dropped, except for the one priming packet that the edit list skips.
  */
-export function encodeLoop({ left, right }: Stereo, path: string): void {
+export function encodeLoop({ left, right }: Stereo, path: string, bandwidthHz: number): void {
   const preRollLength = PRE_ROLL_FRAME_COUNT * AAC_FRAME_LENGTH;
   const postRollLength = POST_ROLL_FRAME_COUNT * AAC_FRAME_LENGTH;
   const samples = new Float32Array(2 * (preRollLength + left.length + postRollLength));
@@ -47,6 +58,7 @@ export function encodeLoop({ left, right }: Stereo, path: string): void {
     [
       ...[...RAW_FORMAT, '-i', 'pipe:0'],
       ...['-c:a', 'aac', '-b:a', '96k', '-bsf:a', packetFilters.join(',')],
+      ...getCoderOptions(bandwidthHz),
       ...['-movie_timescale', `${SAMPLE_RATE}`, '-movflags', '+faststart'],
       ...[...BIT_EXACT_OPTIONS, '-f', 'ipod', path],
     ],

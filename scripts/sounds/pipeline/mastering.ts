@@ -1,6 +1,7 @@
 import { MAX_TRUE_PEAK_DB, PLAYBACK_LUFS } from '../analysis/limits';
 import { measureIntegratedLufs } from '../analysis/loudness';
 import { type Measurements, measureLoop } from '../analysis/measurements';
+import { measureBandwidthHz } from '../analysis/powerSpectrum';
 import { designHighPass, filterStereoLoop } from '../dsp/filter';
 import { limitPeaks } from '../dsp/limiter';
 import { applyStereoGain, convertDbToGain, type Stereo } from '../dsp/signal';
@@ -32,10 +33,11 @@ function normalizeLoop(source: Stereo, targetLufs: number, ceilingDb: number): S
  * Encodes again with more margin if the file is too quiet or peaks too high.
  */
 export function masterLoop(source: Stereo, path: string, definedSpectrum?: Spectrum): Measurements {
+  const bandwidthHz = definedSpectrum ? Infinity : measureBandwidthHz(source);
   let targetLufs = INITIAL_TARGET_LUFS;
   let ceilingDb = INITIAL_CEILING_DB;
   for (let encodeCount = 1; ; encodeCount++) {
-    encodeLoop(normalizeLoop(source, targetLufs, ceilingDb), path);
+    encodeLoop(normalizeLoop(source, targetLufs, ceilingDb), path, bandwidthHz);
     const measurements = measureLoop(decodeAudio(path), definedSpectrum);
     const deficitLu = PLAYBACK_LUFS - measurements.integratedLufs;
     const overshootDb = measurements.truePeakDb - MAX_TRUE_PEAK_DB;

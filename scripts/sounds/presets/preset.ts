@@ -19,7 +19,10 @@ export interface SoundPreset {
   durationSec: number;
   /** Whether a listener could recognize single events, which requires a longer loop. */
   hasEvents: boolean;
+  /** Shown with the synthesized sound: what it is modelled on. */
   attribution?: string;
+  /** Lets `recordings/ID.wav` replace the synthesis, and is then shown instead of `attribution`. */
+  recordingCredit?: string;
   /** For a colored noise: the spectrum that the decoded file must match. */
   definedSpectrum?: Spectrum;
   /** Returns one period of the sound, `length` samples long, at any level. */

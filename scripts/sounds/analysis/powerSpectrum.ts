@@ -8,6 +8,8 @@ const BIN_WIDTH_HZ = SAMPLE_RATE / FRAME_SIZE;
 /** Third-octave centers from 63 Hz to 12.5 kHz. */
 const BAND_CENTERS_HZ = Array.from({ length: 24 }, (_, band) => 10 ** ((band + 18) / 10));
 const BAND_EDGE_RATIO = 10 ** (1 / 20);
+const BANDWIDTH_REFERENCE_HZ = 250;
+const BANDWIDTH_FLOOR_DB = -45;
 
 /** Hann-windowed power per bin, summed over all frames and both channels. */
 function computePowerSpectrum({ left, right }: Stereo): Float64Array {
@@ -46,4 +48,16 @@ export function measureSpectrumErrorDb(loop: Stereo, expected: Spectrum): number
   });
   const meanDb = differencesDb.reduce((sum, value) => sum + value) / differencesDb.length;
   return Math.max(...differencesDb.map((differenceDb) => Math.abs(differenceDb - meanDb)));
+}
+
+/** The frequency above which `loop` has 45 dB less power than it has above 250 Hz. */
+export function measureBandwidthHz(loop: Stereo): number {
+  const powers = computePowerSpectrum(loop);
+  const referencePower = powers
+    .subarray(Math.ceil(BANDWIDTH_REFERENCE_HZ / BIN_WIDTH_HZ))
+    .reduce((sum, power) => sum + power);
+  let remainingPower = referencePower * 10 ** (BANDWIDTH_FLOOR_DB / 10);
+  let bin = powers.length;
+  while (remainingPower > 0) remainingPower -= powers[--bin]!;
+  return bin * BIN_WIDTH_HZ;
 }
