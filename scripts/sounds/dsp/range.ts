@@ -1,0 +1,2 @@
+/** Bounds of a randomly drawn parameter. */
+export type Range = readonly [min: number, max: number];
