@@ -23,6 +23,8 @@ export interface DialogProps extends ModalControlProps {
   cancelLabel?: string;
   /** Does not close the dialog, so that the owner can show an error instead. */
   onConfirm: () => void;
+  /** Defaults to `onClose`. */
+  onBackdropPress?: () => void;
   confirmDisabled?: boolean;
   loading?: boolean;
   destructive?: boolean;
@@ -40,6 +42,7 @@ export function Dialog({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  onBackdropPress,
   confirmDisabled,
   loading,
   destructive = false,
@@ -60,6 +63,7 @@ export function Dialog({
       visible={visible}
       onClose={onClose}
       onHidden={onHidden}
+      onBackdropPress={onBackdropPress}
       label={title}
       placement="center"
     >

@@ -18,6 +18,8 @@ interface ModalFrameProps extends ModalControlProps {
   /** The accessible name. */
   label: string;
   placement: 'bottom' | 'center';
+  /** Defaults to `onClose`. */
+  onBackdropPress?: () => void;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function ModalFrame({
   onHidden,
   label,
   placement,
+  onBackdropPress = onClose,
   children,
 }: ModalFrameProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -50,7 +53,7 @@ export function ModalFrame({
       customBackdrop={
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={onBackdropPress}
           style={styles.backdrop}
         />
       }
