@@ -1,0 +1,64 @@
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchField } from '@/components/ui/SearchField';
+import { SOUNDS } from '@/data/soundCatalog';
+import type { SoundFilter } from '@/domain/soundSearch';
+import { sizes } from '@/theme';
+
+import { FilterGrid } from './FilterGrid';
+import { FilterStrip } from './FilterStrip';
+import { SoundList } from './SoundList';
+import type { SoundActions } from './SoundRow';
+
+interface SoundBrowserProps {
+  actions: SoundActions;
+  /** Puts the search field and the filters beside the list instead of above it. */
+  hasTwoPanes?: boolean;
+}
+
+/** The searchable sound list that the Library and the Mixer's picker share. */
+export const SoundBrowser = memo(function SoundBrowser({
+  actions,
+  hasTwoPanes = false,
+}: SoundBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<SoundFilter>('all');
+  // A keystroke appears in the field before the list renders its results.
+  const listQuery = useDeferredValue(query.trim());
+  const FilterPicker = hasTwoPanes ? FilterGrid : FilterStrip;
+
+  return (
+    <View style={[styles.fill, hasTwoPanes && styles.row]}>
+      <View style={hasTwoPanes && styles.filterPane}>
+        <SearchField
+          label={t('library.searchLabel')}
+          placeholder={t('library.searchPlaceholder', { count: SOUNDS.length })}
+          value={query}
+          onChangeText={setQuery}
+          style={[styles.search, !hasTwoPanes && styles.fullWidthSearch]}
+        />
+        <FilterPicker value={filter} onChange={setFilter} />
+      </View>
+      <View style={styles.fill}>
+        <SoundList
+          query={listQuery}
+          filter={filter}
+          actions={actions}
+          onQueryChange={setQuery}
+          onFilterChange={setFilter}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  filterPane: { width: '43%' },
+  search: { marginLeft: sizes.screenPadding },
+  fullWidthSearch: { marginRight: sizes.screenPadding },
+});

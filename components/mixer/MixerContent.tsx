@@ -1,0 +1,72 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SoundPickerSheet } from '@/components/library/SoundPickerSheet';
+import type { NamedMix } from '@/domain/mix';
+import { useLayout } from '@/hooks/useLayout';
+import { sizes, spacing } from '@/theme';
+
+import { DraftEditor } from './DraftEditor';
+import { MixList } from './MixList';
+import { SavedMixModals, type SavedMixModal } from './SavedMixModals';
+import { SaveMixDialog } from './SaveMixDialog';
+
+/** Owns the modals, since a list that contained one would capture its first tap and its scrolling. */
+export function MixerContent(): ReactElement {
+  const { hasRail } = useLayout();
+  const [draftModal, setDraftModal] = useState<'picker' | 'save' | null>(null);
+  const [mixModal, setMixModal] = useState<SavedMixModal | null>(null);
+  // Outlives the menu, because its dialogs open after it has closed.
+  const [menuMix, setMenuMix] = useState<NamedMix | null>(null);
+
+  const closeDraftModal = useCallback(() => setDraftModal(null), []);
+  const openMixMenu = useCallback((mix: NamedMix) => {
+    setMenuMix(mix);
+    setMixModal('menu');
+  }, []);
+  const draftEditor = useMemo(
+    () => (
+      <DraftEditor
+        onAddLayer={() => setDraftModal('picker')}
+        onSave={() => setDraftModal('save')}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <>
+      {hasRail ? (
+        <View style={[styles.fill, styles.row]}>
+          <View style={styles.draftPane}>
+            <ScrollView indicatorStyle="white" contentContainerStyle={styles.draftContent}>
+              {draftEditor}
+            </ScrollView>
+          </View>
+          <View style={styles.fill}>
+            <MixList onOpenMenu={openMixMenu} />
+          </View>
+        </View>
+      ) : (
+        <MixList header={draftEditor} onOpenMenu={openMixMenu} />
+      )}
+      <SoundPickerSheet visible={draftModal === 'picker'} onClose={closeDraftModal} />
+      <SaveMixDialog visible={draftModal === 'save'} onClose={closeDraftModal} />
+      {menuMix && (
+        <SavedMixModals
+          mix={menuMix}
+          openModal={mixModal}
+          onOpen={setMixModal}
+          onClose={() => setMixModal(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  draftPane: { width: '48%', maxWidth: 460 },
+  draftContent: { paddingLeft: sizes.screenPadding, paddingBottom: spacing.xl },
+});
