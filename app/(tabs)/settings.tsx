@@ -1,7 +1,37 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { AboutGroup } from '@/components/settings/AboutGroup';
+import { AppVersion } from '@/components/settings/AppVersion';
+import { DataGroup } from '@/components/settings/DataGroup';
+import { SleepGroup } from '@/components/settings/SleepGroup';
+import { SubscriptionGroup } from '@/components/settings/SubscriptionGroup';
+import { WakeGroup } from '@/components/settings/WakeGroup';
 import { Screen } from '@/components/ui/Screen';
+import { TwoPane } from '@/components/ui/TwoPane';
 
 export default function SettingsRoute(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const { t } = useTranslation();
+
+  return (
+    <Screen wide title={t('settings.title')} footer={<MiniPlayer />}>
+      <TwoPane
+        primary={
+          <>
+            <SleepGroup />
+            <WakeGroup />
+          </>
+        }
+        secondary={
+          <>
+            <SubscriptionGroup />
+            <AboutGroup />
+            <DataGroup />
+          </>
+        }
+      />
+      <AppVersion />
+    </Screen>
+  );
 }
