@@ -18,6 +18,8 @@ module.exports = {
     {
       displayName: 'scripts',
       testEnvironment: 'node',
+      // A global lookup is slow in Jest's sandbox, and signal processing calls Math per sample.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/scripts/**/*.test.ts'],
       transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
       moduleNameMapper,

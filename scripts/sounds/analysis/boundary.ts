@@ -9,7 +9,7 @@ export interface BoundaryExcess {
   stepDb: number;
 }
 
-const CLICK_FILTER = [designHighPass(4000)];
+const CLICK_FILTER = [designHighPass(4000), designHighPass(4000)];
 /** Block lengths divide 1024, so that the boundary lies between two blocks. */
 const CLICK_BLOCK_LENGTH = 64;
 const GAP_BLOCK_LENGTH = 128;
@@ -17,11 +17,15 @@ const STEP_BLOCK_LENGTH = 1024;
 const SURROUNDING_BLOCK_COUNT = 32;
 /** 256 ms on each side of a step. */
 const STEP_BLOCK_COUNT = 12;
+const GUARD_BLOCK_COUNT = 16;
 
-/** The highest score within `radius` blocks of the boundary, minus `quantile` of the others. */
+/**
+ * The highest score within `radius` blocks of the boundary, minus `quantile` of the scores that are
+ * too far from the boundary to be raised by it.
+ */
 function computeExcess(scoresDb: Float64Array, radius: number, quantile: number): number {
   const boundaryDb = Math.max(...scoresDb.subarray(0, radius), ...scoresDb.subarray(-radius));
-  const interiorDb = scoresDb.slice(radius, -radius).sort();
+  const interiorDb = scoresDb.slice(GUARD_BLOCK_COUNT, -GUARD_BLOCK_COUNT).sort();
   return boundaryDb - interiorDb[Math.floor(quantile * (interiorDb.length - 1))]!;
 }
 

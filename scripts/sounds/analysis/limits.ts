@@ -1,27 +1,18 @@
+import { SAMPLE_RATE } from '../dsp/signal';
 import type { RegisteredPreset } from '../presets/registry';
 import type { Measurements } from './measurements';
+import type { Mp4Layout } from './mp4';
+import { checkEqual, checkMax, checkMin } from './violations';
 
 export const AAC_FRAME_LENGTH = 1024;
 export const PLAYBACK_LUFS = -23;
 export const MAX_TRUE_PEAK_DB = -3;
 
+const AAC_LC_OBJECT_TYPE = 2;
 const LOUDNESS_TOLERANCE_LU = 0.5;
 const MAX_BOUNDARY_EXCESS_DB = 3;
 const MAX_MONO_LOSS_LU = 4;
 const MAX_SPECTRUM_ERROR_DB = 1.5;
-
-export function getMinDurationSec(hasEvents: boolean): number {
-  return hasEvents ? 75 : 45;
-}
-
-/** The comparisons are written so that NaN is a violation. */
-function checkMax(name: string, actual: number, max: number): string[] {
-  return actual <= max ? [] : [`${name} is ${actual.toFixed(2)}, expected at most ${max}`];
-}
-
-function checkMin(name: string, actual: number, min: number): string[] {
-  return actual >= min ? [] : [`${name} is ${actual.toFixed(2)}, expected at least ${min}`];
-}
 
 /** Returns one message for each limit that a decoded loop, played at `gainDb`, violates. */
 export function findLoopViolations(
@@ -41,9 +32,28 @@ export function findLoopViolations(
     ...checkMax('stepDb', measurements.stepDb, MAX_BOUNDARY_EXCESS_DB),
     ...checkMax('momentaryExcessLu', measurements.momentaryExcessLu, maxMomentaryExcessLu),
     ...checkMax('truePeakDb', measurements.truePeakDb, MAX_TRUE_PEAK_DB),
-    ...checkMin('durationSec', measurements.durationSec, getMinDurationSec(hasEvents)),
+    ...checkMin('durationSec', measurements.durationSec, hasEvents ? 75 : 45),
     ...checkMax('speakerLossLu', measurements.speakerLossLu, maxSpeakerLossLu),
     ...checkMax('monoLossLu', measurements.monoLossLu, MAX_MONO_LOSS_LU),
     ...checkMax('spectrumErrorDb', measurements.spectrumErrorDb ?? 0, MAX_SPECTRUM_ERROR_DB),
+  ];
+}
+
+/**
+ * Checks the container of a loop that decodes to `sampleCount` samples. Android's player loops
+ * without a gap only if one edit skips exactly the priming packet and ends with the last packet.
+ */
+export function findFormatViolations(layout: Mp4Layout, sampleCount: number): string[] {
+  const [edit] = layout.edits;
+  return [
+    ...checkEqual('objectType', layout.objectType, AAC_LC_OBJECT_TYPE),
+    ...checkEqual('sampleRate', layout.sampleRate, SAMPLE_RATE),
+    ...checkEqual('channelCount', layout.channelCount, 2),
+    ...checkEqual('movieTimescale', layout.movieTimescale, SAMPLE_RATE),
+    ...checkEqual(`sampleCount % ${AAC_FRAME_LENGTH}`, sampleCount % AAC_FRAME_LENGTH, 0),
+    ...checkEqual('editCount', layout.edits.length, 1),
+    ...checkEqual('editMediaTime', edit?.mediaTime, AAC_FRAME_LENGTH),
+    ...checkEqual('editDuration', edit?.duration, sampleCount),
+    ...checkEqual('packetCount', layout.packetCount, sampleCount / AAC_FRAME_LENGTH + 1),
   ];
 }

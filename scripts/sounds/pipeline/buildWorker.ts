@@ -1,5 +1,8 @@
-import { loadPresets, type PresetGroup } from '../presets/registry';
+import { loadPreset, type PresetGroup } from '../presets/registry';
 import { buildSound } from './buildSound';
+import { readCatalog } from './catalog';
+import { RECORDINGS_DIRECTORY } from './paths';
+import { selectSource } from './source';
 import { serveTasks } from './workerPool';
 
 export interface BuildTask {
@@ -9,6 +12,7 @@ export interface BuildTask {
 }
 
 serveTasks(async ({ id, group, outputDirectory }: BuildTask) => {
-  const preset = (await loadPresets([group])).find((candidate) => candidate.id === id)!;
-  return buildSound(preset, outputDirectory);
+  const preset = await loadPreset(group, id);
+  const source = selectSource(preset, readCatalog(), RECORDINGS_DIRECTORY);
+  return buildSound(preset, source, outputDirectory);
 });

@@ -1,12 +1,17 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type Sound, SOUND_FAMILIES } from '@/domain/sound';
+import { type Sound, SOUND_FAMILIES, type SoundFamily } from '@/domain/sound';
 
+import { PLAYBACK_LUFS } from '../analysis/limits';
+import type { Measurements } from '../analysis/measurements';
+import type { SoundPreset } from '../presets/preset';
 import type { RegisteredPreset } from '../presets/registry';
 import { replaceFile } from './atomicFile';
 import type { BuildResult } from './buildSound';
 import { DATA_DIRECTORY } from './paths';
+
+export const WAKE_BIRDSONG_ID = 'wake-birdsong';
 
 const CATALOG_PATH = join(DATA_DIRECTORY, 'sound-catalog.json');
 const ASSET_MAP_PATH = join(DATA_DIRECTORY, 'soundFiles.ts');
@@ -18,8 +23,33 @@ export function readCatalog(): Sound[] {
   return existsSync(CATALOG_PATH) ? JSON.parse(readFileSync(CATALOG_PATH, 'utf8')) : [];
 }
 
-function getPlaybackValues({ measurements, gainDb }: BuildResult): PlaybackValues {
-  return { durationSec: Number(measurements.durationSec.toFixed(3)), gainDb };
+export function readWakeBirdsong(): PlaybackValues {
+  return JSON.parse(readFileSync(WAKE_BIRDSONG_PATH, 'utf8'));
+}
+
+export function getPlaybackValues({ durationSec, integratedLufs }: Measurements): PlaybackValues {
+  return {
+    durationSec: Number(durationSec.toFixed(3)),
+    gainDb: Number((PLAYBACK_LUFS - integratedLufs).toFixed(2)),
+  };
+}
+
+function createEntry(
+  { id, name, icon, attribution, recordingCredit }: SoundPreset,
+  family: SoundFamily,
+  { durationSec, gainDb, origin }: PlaybackValues & Pick<Sound, 'origin'>,
+): Sound {
+  return {
+    id,
+    name,
+    family,
+    icon,
+    fileAsset: `${id}.m4a`,
+    durationSec,
+    gainDb,
+    origin,
+    attribution: origin === 'recording' ? recordingCredit : attribution,
+  };
 }
 
 /**
@@ -34,18 +64,12 @@ export function mergeCatalog(
   return SOUND_FAMILIES.flatMap((family) => {
     const familyPresets = presets.filter(({ group }) => group === family);
     if (familyPresets.length === 0) return catalog.filter((sound) => sound.family === family);
-    return familyPresets.flatMap(({ id, name, icon, attribution }): Sound[] => {
-      const result = results.get(id);
-      if (!result) {
-        return catalog
-          .filter((sound) => sound.id === id)
-          .map((sound) => ({ ...sound, name, icon }));
-      }
-      const fileAsset = `${id}.m4a`;
-      const origin = 'synthesized';
-      return [
-        { id, name, family, icon, fileAsset, ...getPlaybackValues(result), origin, attribution },
-      ];
+    return familyPresets.flatMap((preset) => {
+      const result = results.get(preset.id);
+      const values = result
+        ? { ...getPlaybackValues(result.measurements), origin: result.origin }
+        : catalog.find(({ id }) => id === preset.id);
+      return values ? [createEntry(preset, family, values)] : [];
     });
   });
 }
@@ -77,6 +101,6 @@ export function recordResults(
   const catalog = mergeCatalog(readCatalog(), presets, results);
   writeJson(CATALOG_PATH, catalog);
   writeText(ASSET_MAP_PATH, formatAssetMap(catalog));
-  const wakeResult = results.get('wake-birdsong');
-  if (wakeResult) writeJson(WAKE_BIRDSONG_PATH, getPlaybackValues(wakeResult));
+  const wakeResult = results.get(WAKE_BIRDSONG_ID);
+  if (wakeResult) writeJson(WAKE_BIRDSONG_PATH, getPlaybackValues(wakeResult.measurements));
 }

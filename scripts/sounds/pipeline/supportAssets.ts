@@ -1,22 +1,33 @@
 import { join } from 'node:path';
 
+import { PLAYBACK_LUFS } from '../analysis/limits';
+import { measureIntegratedLufs } from '../analysis/loudness';
+import { checkEqual, checkMax, checkMin } from '../analysis/violations';
 import { addEvent } from '../dsp/events';
 import { Random } from '../dsp/random';
 import { fadeEvent } from '../dsp/resonator';
-import { applyGain, convertDbToGain, convertSecToSamples, SAMPLE_RATE } from '../dsp/signal';
+import {
+  applyGain,
+  computeStereoRms,
+  convertDbToGain,
+  convertSecToSamples,
+  SAMPLE_RATE,
+} from '../dsp/signal';
 import { renderTine } from '../generators/musicBox';
 import { parseScore } from '../music/score';
 import { replaceFile } from './atomicFile';
-import { BIT_EXACT_OPTIONS, runFfmpeg } from './ffmpeg';
+import { BIT_EXACT_OPTIONS, decodeAudio, runFfmpeg } from './ffmpeg';
 import { AUDIO_DIRECTORY } from './paths';
 
-export const SILENCE_FILE_NAME = 'silence.m4a';
-export const SILENCE_DURATION_SEC = 600;
-export const CHIME_FILE_NAME = 'alarm_chime.wav';
+const SILENCE_FILE_NAME = 'silence.m4a';
+const SILENCE_DURATION_SEC = 600;
+const CHIME_FILE_NAME = 'alarm_chime.wav';
 
 const CHIME_SCORE = 'C5 E5 G5 C6:4 | D5 G5 A5 D6:4 | E5 G5 C6 E6:2 D6 C6:6';
 const CHIME_EIGHTH_SEC = 0.42;
 const CHIME_DURATION_SEC = 12;
+/** iOS plays its default sound in place of a notification sound of 30 s or more. */
+const MAX_CHIME_SEC = 29;
 /** The chime starts this far below its final level. */
 const CHIME_START_DB = -7;
 const CHIME_PEAK_DB = -4;
@@ -52,4 +63,16 @@ export function buildSupportAssets(outputDirectory = AUDIO_DIRECTORY): void {
       renderChime(),
     ),
   );
+}
+
+export function findSupportAssetViolations(): string[] {
+  const silence = decodeAudio(join(AUDIO_DIRECTORY, SILENCE_FILE_NAME));
+  const silenceSec = Math.round(silence.left.length / SAMPLE_RATE);
+  const chime = decodeAudio(join(AUDIO_DIRECTORY, CHIME_FILE_NAME));
+  return [
+    ...checkEqual(`${SILENCE_FILE_NAME}: durationSec`, silenceSec, SILENCE_DURATION_SEC),
+    ...checkEqual(`${SILENCE_FILE_NAME}: RMS`, computeStereoRms(silence), 0),
+    ...checkMax(`${CHIME_FILE_NAME}: durationSec`, chime.left.length / SAMPLE_RATE, MAX_CHIME_SEC),
+    ...checkMin(`${CHIME_FILE_NAME}: LUFS`, measureIntegratedLufs(chime), PLAYBACK_LUFS),
+  ];
 }

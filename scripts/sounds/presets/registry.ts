@@ -34,3 +34,9 @@ export async function loadPresets(groups: readonly PresetGroup[]): Promise<Regis
   );
   return presetsByGroup.flat();
 }
+
+export async function loadPreset(group: PresetGroup, id: string): Promise<RegisteredPreset> {
+  const preset = (await loadPresets([group])).find((candidate) => candidate.id === id);
+  if (!preset) throw new Error(`Family "${group}" has no preset with id "${id}"`);
+  return preset;
+}
