@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { StopConfirmation } from '@/components/player/StopConfirmation';
 import { MessageToast } from '@/components/shell/MessageToast';
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
 import { useAutomaticNavigation } from '@/hooks/useAutomaticNavigation';
@@ -37,6 +38,7 @@ export default function RootLayout(): ReactElement {
       <ThemeProvider value={NAVIGATION_THEME}>
         <StatusBar style="light" />
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+        <StopConfirmation />
         <MessageToast />
       </ThemeProvider>
     </GestureHandlerRootView>

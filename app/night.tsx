@@ -1,7 +1,15 @@
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { NightScreen } from '@/components/night/NightScreen';
+
+const SCREEN_OPTIONS = { autoHideHomeIndicator: true };
 
 export default function NightRoute(): ReactElement {
-  return <Screen title="Night">{null}</Screen>;
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <NightScreen />
+    </>
+  );
 }

@@ -8,7 +8,7 @@ import { useTimerStatus } from '@/components/timer/useActiveTimer';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
-import { useHasWakeBegun } from '@/components/wake/useHasWakeBegun';
+import { useBegunWake } from '@/components/wake/useBegunWake';
 import { usePlayback } from '@/hooks/useStores';
 import { colors, radii, shadows, spacing } from '@/theme';
 
@@ -28,7 +28,7 @@ function SessionBar(): ReactElement {
   const router = useRouter();
   const name = usePlayback((state) => getSelectionName(state.selection));
   const sound = usePlayback((state) => getFirstSound(state.selection));
-  const hasWakeBegun = useHasWakeBegun();
+  const hasWakeBegun = useBegunWake() !== null;
   const timerStatus = useTimerStatus();
   const status =
     useSilenceText() ?? (hasWakeBegun ? t('wake.title') : describeTimerStatus(timerStatus));
