@@ -27,6 +27,7 @@ module.exports = defineConfig([
   {
     rules: { eqeqeq: 'error', 'no-empty': 'error', 'no-nested-ternary': 'error' },
   },
+  { files: ['dev/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TEST_FILES,

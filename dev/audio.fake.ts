@@ -20,6 +20,8 @@ export class FakeNativeAudio implements NativeAudio, FakeAudioSystem {
   /** Every player ever created. */
   readonly createdPlayers: FakeAudioPlayer[] = [];
 
+  private focusOwnerBeforeCall = this.focusOwner;
+
   constructor(readonly platform: FakeAudioSystem['platform']) {}
 
   get players(): FakeAudioPlayer[] {
@@ -73,15 +75,17 @@ export class FakeNativeAudio implements NativeAudio, FakeAudioSystem {
   }
 
   beginCall(): void {
+    if (this.focusOwner !== 'call') this.focusOwnerBeforeCall = this.focusOwner;
     this.loseFocus('call');
   }
 
   /** Without `shouldResume`, Android loses audio focus for good, and iOS reports the end. */
   endCall({ shouldResume }: { shouldResume: boolean }): void {
     if (this.focusOwner !== 'call') return;
-    this.focusOwner = shouldResume || this.platform === 'ios' ? 'app' : 'otherApp';
+    this.focusOwner =
+      shouldResume || this.platform === 'ios' ? this.focusOwnerBeforeCall : 'otherApp';
     for (const player of this.players) {
-      if (shouldResume && player.resumesAfterCall) player.setShouldPlay(true);
+      if (shouldResume && player.resumesAfterCall) player.play();
       player.resumesAfterCall = false;
       if (this.platform === 'ios') player.emitStatus();
     }

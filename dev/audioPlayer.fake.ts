@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/utils/time';
 
 /** The state that all players of a device share. */
 export interface FakeAudioSystem {
-  /** `unpatched` is Android without the `isInterrupted` field. */
+  /** `unpatched` lacks the status fields that patches/ adds. */
   platform: 'android' | 'ios' | 'unpatched';
   focusOwner: 'app' | 'call' | 'otherApp';
   /** `play()` has no effect and emits nothing. */
@@ -47,6 +47,10 @@ export class FakeAudioPlayer implements NativePlayer {
 
   get isPlaying(): boolean {
     return this.shouldPlay && this.loadState === 'loaded';
+  }
+
+  get isLoading(): boolean {
+    return this.loadState === 'loading';
   }
 
   get paused(): boolean {
@@ -117,7 +121,7 @@ export class FakeAudioPlayer implements NativePlayer {
 
   /** Emits at most one tick, and none while paused. */
   advance(elapsedMs: number): void {
-    if (this.loadState === 'loading') return this.advanceLoad(elapsedMs);
+    if (this.isLoading) return this.advanceLoad(elapsedMs);
     if (!this.isPlaying) return;
     this.positionMs += elapsedMs;
     this.msSinceTick += elapsedMs;
@@ -131,7 +135,7 @@ export class FakeAudioPlayer implements NativePlayer {
     this.currentVolume = 1;
     this.shouldPlay = false;
     this.positionMs = 0;
-    this.emitStatus();
+    this.emitStatus({ mediaServicesDidReset: this.system.platform !== 'unpatched' });
     this.emitStatus({ mediaServicesDidReset: true });
   }
 

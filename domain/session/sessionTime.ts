@@ -1,6 +1,13 @@
 import { clamp } from '@/utils/math';
 
-import { getFadeInterval, type Session } from './session';
+import { getFadeInterval, type Session, type SessionWake } from './session';
+
+/** A snooze must not cover the wake time when the clock reaches it a second time. */
+function cancelSnooze(wake: SessionWake, now: number): SessionWake {
+  const { wakeAt } = wake.occurrence;
+  const isWakeTimeCovered = now < wakeAt && wakeAt <= wake.rampStartAt;
+  return isWakeTimeCovered ? { ...wake, rampStartAt: Math.max(wake.windowStartAt, now) } : wake;
+}
 
 /** The timer is a duration, so it moves with the clock. The wake is a time of day, so it stays. */
 function shiftSession(session: Session, offsetMs: number): Session {
@@ -11,6 +18,7 @@ function shiftSession(session: Session, offsetMs: number): Session {
     fadeStartAt: session.fadeStartAt === null ? null : session.fadeStartAt + offsetMs,
     lastAudibleAt: session.lastAudibleAt + offsetMs,
     updatedAt: session.updatedAt + offsetMs,
+    wake: session.wake && cancelSnooze(session.wake, session.updatedAt + offsetMs),
   };
 }
 

@@ -1,7 +1,6 @@
 import type { AudioMetadata } from 'expo-audio';
 
 import { SILENCE_FILE } from '@/data/supportAudio';
-import type { Clock } from '@/services/clock/clock';
 import { SECOND_MS } from '@/utils/time';
 
 import type { AudioEvent, ControlTarget } from './audioOutput';
@@ -14,7 +13,6 @@ const PLAY_CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;
 
 interface ControlPlayerOptions {
   nativeAudio: NativeAudio;
-  clock: Clock;
   target: ControlTarget;
   onEvent: (event: AudioEvent) => void;
 }
@@ -33,12 +31,11 @@ export class ControlPlayer {
   private target: ControlTarget;
   private confirmationTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  constructor({ nativeAudio, clock, target, onEvent }: ControlPlayerOptions) {
+  constructor({ nativeAudio, target, onEvent }: ControlPlayerOptions) {
     this.target = target;
     this.onEvent = onEvent;
     this.player = new LoopingPlayer({
       nativeAudio,
-      clock,
       source: SILENCE_FILE,
       playerOptions: { updateInterval: TICK_INTERVAL_MS, keepAudioSessionActive: true },
       volume: 1,
@@ -54,6 +51,9 @@ export class ControlPlayer {
     }
     this.target = target;
 
+    // A track can report the refusal of `play()` first.
+    if (target.state === 'interrupted' && this.player.state === 'starting')
+      this.player.markRefused();
     if (target.state === 'paused') this.player.pause();
     if (target.state === 'playing' && !this.player.isRunning) this.start();
   }

@@ -1,5 +1,4 @@
 import type { AppStateSource } from '@/services/appState/appState';
-import type { Clock } from '@/services/clock/clock';
 
 import type {
   AudioEvent,
@@ -17,11 +16,10 @@ import { RAMP_STEP_MS, TrackPlayer } from './trackPlayer';
 interface ExpoAudioOutputOptions {
   nativeAudio: NativeAudio;
   appState: AppStateSource;
-  clock: Clock;
 }
 
 export function createExpoAudioOutput(options: ExpoAudioOutputOptions): AudioOutput {
-  const { nativeAudio, appState, clock } = options;
+  const { nativeAudio, appState } = options;
   const listeners: ((event: AudioEvent) => void)[] = [];
   const trackPlayers = new Map<string, TrackPlayer>();
   let controlPlayer: ControlPlayer | null = null;
@@ -59,7 +57,6 @@ export function createExpoAudioOutput(options: ExpoAudioOutputOptions): AudioOut
     if (!controlPlayer && control.state === 'playing') {
       controlPlayer = new ControlPlayer({
         nativeAudio,
-        clock,
         target: control,
         onEvent: handleControlEvent,
       });
@@ -69,7 +66,7 @@ export function createExpoAudioOutput(options: ExpoAudioOutputOptions): AudioOut
 
   function createTrackPlayer(track: AudioTrack, volume: number): TrackPlayer {
     const onEvent = (event: PlayerEvent): void => handleTrackEvent(track.id, event);
-    return new TrackPlayer({ nativeAudio, clock, source: track.source, volume, onEvent });
+    return new TrackPlayer({ nativeAudio, source: track.source, volume, onEvent });
   }
 
   function findTrack(trackId: string): AudioTrack | undefined {

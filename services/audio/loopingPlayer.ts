@@ -1,15 +1,11 @@
 import type { AudioPlayerOptions, AudioStatus } from 'expo-audio';
 
-import type { Clock } from '@/services/clock/clock';
-import { SECOND_MS } from '@/utils/time';
-
 import type { NativeAudio, NativePlayer } from './nativeAudio';
 
 export type PlayerEvent = 'ticked' | 'paused' | 'interrupted' | 'resumed' | 'failed';
 
 interface LoopingPlayerOptions {
   nativeAudio: NativeAudio;
-  clock: Clock;
   source: number;
   playerOptions: AudioPlayerOptions;
   volume: number;
@@ -28,7 +24,6 @@ export class LoopingPlayer {
   private subscription: { remove(): void } | null = null;
   private volume: number;
   private hasFailedBefore = false;
-  private playingSince = 0;
 
   constructor(options: LoopingPlayerOptions) {
     this.options = options;
@@ -123,7 +118,7 @@ export class LoopingPlayer {
     if (status.error) return this.handleFailure();
     // The reset player may resume by itself even if it was paused, so it is not kept.
     if (status.mediaServicesDidReset) return this.replaceNativePlayer();
-    // An iOS media services reset sets the volume to 1, and its first status event is unmarked.
+    // An iOS media services reset sets the volume to 1, and only the patch marks its first event.
     if (this.volume < 1) player.volume = this.volume;
 
     if (status.playing) this.handlePlayingStatus(player);
@@ -135,23 +130,13 @@ export class LoopingPlayer {
     // The event was emitted before `pause()`.
     if (wasPaused && player.paused) return;
 
-    if (this.state !== 'playing') this.playingSince = this.options.clock.now();
     this.state = 'playing';
     this.options.onEvent(wasPaused ? 'resumed' : 'ticked');
   }
 
   /** `playing` is also false at a loop boundary, while loading, and in events that are out of date. */
   private isPausedStatus(player: NativePlayer, status: AudioStatus): boolean {
-    const isReloadedByReset =
-      this.state === 'playing' &&
-      status.currentTime === 0 &&
-      Math.abs(this.options.clock.now() - this.playingSince) >= SECOND_MS;
-    return (
-      status.timeControlStatus === 'paused' &&
-      status.isLoaded &&
-      !isReloadedByReset &&
-      player.paused
-    );
+    return status.timeControlStatus === 'paused' && status.isLoaded && player.paused;
   }
 
   private handlePausedStatus(status: AudioStatus): void {

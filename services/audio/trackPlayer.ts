@@ -1,5 +1,4 @@
 import { computeRampVolume } from '@/domain/gain';
-import type { Clock } from '@/services/clock/clock';
 import { MINUTE_MS } from '@/utils/time';
 
 import type { AudioTrack } from './audioOutput';
@@ -11,7 +10,6 @@ const RAMP_STEP_COUNT = 20;
 
 interface TrackPlayerOptions {
   nativeAudio: NativeAudio;
-  clock: Clock;
   source: AudioTrack['source'];
   volume: number;
   onEvent: (event: PlayerEvent) => void;

@@ -24,7 +24,13 @@ export function createDraftActions(context: PlaybackContext, runner: SessionRunn
     const failedSoundIds = getState().failedSoundIds.filter((failedId) =>
       selection.layers.some(({ soundId }) => soundId === failedId),
     );
-    setState({ selection, failedSoundIds, isDraftCleared: false });
+    // With only failed layers left, they are tried again, so that silence never shows as playing.
+    const hasPlayableLayer = failedSoundIds.length < selection.layers.length;
+    setState({
+      selection,
+      failedSoundIds: hasPlayableLayer ? failedSoundIds : [],
+      isDraftCleared: false,
+    });
     runner.syncAudio('ramp');
     runner.recordSelection(selection, isNewItem);
   }

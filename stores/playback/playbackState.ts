@@ -68,3 +68,7 @@ const NO_LAYERS: MixLayer[] = [];
 export function getDraftLayers(state: PlaybackData): MixLayer[] {
   return state.isDraftCleared ? NO_LAYERS : state.selection.layers;
 }
+
+export function isSounding({ phase }: PlaybackData): boolean {
+  return phase === 'playing' || phase === 'fading' || phase === 'waking';
+}

@@ -27,6 +27,12 @@ export function createPreviewActions(
       endTimeout = setTimeout(endPreview, PREVIEW_DURATION_MS);
       context.setState({ previewSoundId: soundId });
       runner.syncAudio('ramp');
+
+      // The preview takes audio focus back, so a suspended wake can be pending again.
+      const { session } = context.getState();
+      if (session?.isInterrupted && session.wake) {
+        runner.dispatch({ type: 'paused', cause: 'system' }, 'follow');
+      }
     },
     endPreview,
   };

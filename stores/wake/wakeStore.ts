@@ -56,6 +56,10 @@ export function createWakeStore(dependencies: WakeDependencies): WakeStore {
       return occurrence && { occurrence, style: preferences.wake.style };
     }
 
+    function isBackstopEnabled(): boolean {
+      return preferencesStore.getState().wake.backstopEnabled && alarmScheduler.isSupported();
+    }
+
     function handleBackstopError(error: BackstopError | null): void {
       if (!error) return;
       messageStore.getState().showError(i18n.t(`messages.backstop.${error}`));
@@ -72,29 +76,31 @@ export function createWakeStore(dependencies: WakeDependencies): WakeStore {
 
     /** Arms the backstop for `occurrence` if it is enabled, and otherwise cancels it. */
     async function syncAlarms(occurrence: WakeOccurrence | undefined): Promise<void> {
-      const isEnabled =
-        preferencesStore.getState().wake.backstopEnabled && alarmScheduler.isSupported();
+      const shouldArm = occurrence && isBackstopEnabled();
       handleBackstopError(
-        await (occurrence && isEnabled ? alarms.armBackstop(occurrence) : alarms.cancelBackstop()),
+        await (shouldArm ? alarms.armBackstop(occurrence) : alarms.cancelBackstop()),
       );
       await syncNotice();
     }
 
-    /** Scheduling a pending backstop again checks its permission and applies a new time zone. */
-    async function refreshBackstop(): Promise<void> {
-      const { backstop, wake } = preferencesStore.getState();
-      if (!wake.enabled || !wake.backstopEnabled || !alarmScheduler.isSupported()) return;
+    /**
+     * Repeats the last arming or cancelling, which checks the permission, applies a new time zone,
+     * and completes a change that a kill cut short. A backstop whose time has passed may be ringing.
+     */
+    async function refreshAlarms(): Promise<void> {
+      const { backstop, isLoaded, update, wake } = preferencesStore.getState();
+      if (!isLoaded) return syncNotice();
+      if (!wake.enabled || !isBackstopEnabled()) return syncAlarms(undefined);
 
-      const now = clock.now();
-      const occurrence = get().sessionPlan?.occurrence ?? backstop?.occurrence;
-      if (occurrence && now < occurrence.wakeAt) {
-        const moved = isSessionOpen
-          ? occurrence
-          : moveOccurrence(occurrence, clock.getTimeZone(), now);
-        handleBackstopError(await alarms.armBackstop(moved));
-      } else if (!(await alarmScheduler.hasPermission().catch(() => false))) {
-        handleBackstopError('permissionDenied');
-      }
+      const { sessionPlan } = get();
+      const wakeAt = (sessionPlan ?? backstop)?.occurrence.wakeAt ?? 0;
+      if (wakeAt > clock.now()) return syncAlarms((sessionPlan ?? createPlan())?.occurrence);
+
+      if (backstop) update({ backstop: null });
+      if (await alarmScheduler.hasPermission().catch(() => false)) return syncNotice();
+
+      handleBackstopError('permissionDenied');
+      return syncAlarms(undefined);
     }
 
     return {
@@ -115,9 +121,10 @@ export function createWakeStore(dependencies: WakeDependencies): WakeStore {
 
       async refresh() {
         set({ isBackstopSupported: alarmScheduler.isSupported() });
+        // The session may have started while the wake setting could not be read.
+        if (isSessionOpen && !get().sessionPlan) set({ sessionPlan: createPlan() });
         get().checkTimeZone();
-        await refreshBackstop();
-        await syncNotice();
+        await refreshAlarms();
       },
 
       checkTimeZone() {

@@ -61,6 +61,11 @@ describe('iOS', () => {
     );
   });
 
+  test('every status during a media services reset is marked', () => {
+    expect(playerSource).toContain('"mediaServicesDidReset": isResetting');
+    expect(playerSource).toMatch(/isResetting = true\s+replacePlayer/);
+  });
+
   test('a lost route is not an interruption', () => {
     expect(moduleSource).toContain('let isInterrupted = !isRouteDisconnection(userInfo)');
   });

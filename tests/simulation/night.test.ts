@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+
+import { HOUR_MS } from '@/utils/time';
+
+import { launchDevice } from '../support/testDevice';
+import { nightEvents, timers, wakeSettings } from './nightEvents';
+import { NightSimulation } from './nightSimulation';
+
+const NIGHT_COUNT = Number(process.env.NIGHT_COUNT ?? 200);
+const SEED = Number(process.env.NIGHT_SEED ?? 1);
+const TIMEOUT_PER_NIGHT_MS = 1000;
+
+const nights = fc.record({
+  platform: fc.constantFrom('android', 'ios'),
+  // An ordinary night, and the nights on which daylight saving begins and ends.
+  startTime: fc.constantFrom(
+    '2027-01-09T23:00-05:00',
+    '2027-03-13T23:00-05:00',
+    '2027-11-06T23:00-04:00',
+  ),
+  timer: timers,
+  wake: wakeSettings,
+  events: fc.array(nightEvents, { maxLength: 40, size: 'max' }),
+});
+
+test(
+  `the invariants hold in ${NIGHT_COUNT} random nights`,
+  async () => {
+    let checkedWakeCount = 0;
+
+    const property = fc.asyncProperty(
+      nights,
+      async ({ platform, startTime, timer, wake, events }) => {
+        const device = await launchDevice({ platform, now: Date.parse(startTime) });
+        const simulation = new NightSimulation(device);
+        device.playback.saveTimer(timer);
+        await device.wake.saveWake(wake);
+        simulation.allowVolumeRise();
+        device.playback.play();
+
+        for (const event of events) await simulation.applyEvent(event);
+        await device.lock();
+        await simulation.wait(9 * HOUR_MS);
+        await device.unlock();
+        simulation.stop('skipWake');
+        await simulation.wait(HOUR_MS);
+        expect([device.nativeAudio.players, jest.getTimerCount()]).toEqual([[], 0]);
+        await simulation.relaunch();
+        checkedWakeCount += simulation.checkedWakeCount;
+      },
+    );
+    await fc.assert(
+      property.afterEach(() => void jest.clearAllTimers()),
+      { numRuns: NIGHT_COUNT, seed: SEED, includeErrorInReport: true },
+    );
+
+    // Guards against events that end or silence nearly every night before its wake.
+    expect(checkedWakeCount).toBeGreaterThan(NIGHT_COUNT / 10);
+  },
+  NIGHT_COUNT * TIMEOUT_PER_NIGHT_MS,
+);
