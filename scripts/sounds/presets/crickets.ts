@@ -298,7 +298,7 @@ const OWL_WOODS: NightChorus = {
       levelDb: 0,
       callRateHz: 0.8,
       drift: 0.1,
-      restFraction: 0.04,
+      restFraction: 0,
       pitchSpread: 0.06,
       pan: [-0.5, -0.3],
     },
