@@ -10,9 +10,11 @@ import { SubscriptionGroup } from '@/components/settings/SubscriptionGroup';
 import { WakeGroup } from '@/components/settings/WakeGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TwoPane } from '@/components/ui/TwoPane';
+import { useLayout } from '@/hooks/useLayout';
 
 export default function SettingsRoute(): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
 
   return (
     <Screen wide title={t('settings.title')} footer={<MiniPlayer />}>
@@ -21,6 +23,7 @@ export default function SettingsRoute(): ReactElement {
           <>
             <SleepGroup />
             <WakeGroup />
+            {isTablet && <AppVersion />}
           </>
         }
         secondary={
@@ -31,7 +34,7 @@ export default function SettingsRoute(): ReactElement {
           </>
         }
       />
-      <AppVersion />
+      {!isTablet && <AppVersion />}
     </Screen>
   );
 }

@@ -13,13 +13,13 @@ import { useNights } from './useNights';
 
 const MAX_BAR_HEIGHTS = { compact: 80, regular: 124, tablet: 280 };
 
-/** The chart scrolls with the sessions on a phone, and has its own pane on a tablet. */
+/** The chart scrolls with the sessions on a phone, and has a pane beside them on a tablet. */
 export function LogContent(): ReactElement {
   const { isTablet, isCompactHeight } = useLayout();
   const { timeZone, formatClockTime } = useClockTimeFormat();
   const { nights, weekTotals } = useNights(timeZone);
 
-  if (isTablet) {
+  if (isTablet && nights.length > 0) {
     return (
       <TwoPane
         style={[styles.panes, styles.padded]}

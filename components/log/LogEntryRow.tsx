@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { GlassCard } from '@/components/ui/GlassCard';
@@ -12,6 +12,8 @@ import { colors, spacing } from '@/theme';
 
 import { describeLoggedItem, formatPlayedMinutes } from './logText';
 
+const STACKED_FONT_SCALE = 1.3;
+
 interface LogEntryRowProps {
   entry: LogEntry;
   formatClockTime: (instant: number) => string;
@@ -22,6 +24,7 @@ export const LogEntryRow = memo(function LogEntryRow({
   formatClockTime,
 }: LogEntryRowProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const { selections, startedAt, endedAt } = entry;
   const isRunning = endedAt === null;
   const iconSound = selections
@@ -49,13 +52,13 @@ export const LogEntryRow = memo(function LogEntryRow({
     >
       <IconTile family={iconSound?.family} icon={iconSound?.icon} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={!isStacked && styles.line}>
           <AppText variant="bodyStrong" style={styles.items}>
             {items}
           </AppText>
           <AppText variant="label">{duration}</AppText>
         </View>
-        <View style={[styles.line, styles.wrappingLine]}>
+        <View style={!isStacked && [styles.line, styles.wrappingLine]}>
           <AppText variant="caption" color="textSecondary">
             {times}
           </AppText>
@@ -78,5 +81,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   wrappingLine: { flexWrap: 'wrap' },
-  items: { flex: 1 },
+  items: { flexShrink: 1 },
 });

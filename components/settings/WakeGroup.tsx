@@ -2,18 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { WAKE_STYLES } from '@/domain/wake';
+import { WakeStylePicker } from '@/components/wake/WakeStylePicker';
 import { usePreferences } from '@/hooks/useStores';
 import { colors } from '@/theme';
 
 import { ChoiceRow } from './ChoiceRow';
-
-const STYLE_ICONS = {
-  birdsong: 'bird',
-  louder: 'volume-plus',
-  none: 'minus-circle-outline',
-} as const;
 
 export function WakeGroup(): ReactElement {
   const { t } = useTranslation();
@@ -28,14 +21,8 @@ export function WakeGroup(): ReactElement {
         title={t('settings.wake.defaultStyle')}
         subtitle={t('settings.wake.defaultStyleCaption')}
       >
-        <SegmentedControl
-          variant="tiles"
+        <WakeStylePicker
           label={t('settings.wake.defaultStyle')}
-          options={WAKE_STYLES.map((value) => ({
-            value,
-            label: t(`settings.wake.styles.${value}`),
-            icon: STYLE_ICONS[value],
-          }))}
           value={defaultWakeStyle}
           onChange={(style) => updatePreferences({ defaultWakeStyle: style })}
         />

@@ -5,93 +5,157 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SceneBackdrop } from '@/components/scenes/SceneBackdrop';
+import { SceneThumbnail } from '@/components/scenes/SceneThumbnail';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLayout } from '@/hooks/useLayout';
 import { applyOpacity, colors, radii, sizes, spacing } from '@/theme';
 
-const OVERLAY_COLORS = [
-  applyOpacity(colors.background, 0),
-  applyOpacity(colors.background, 0.5),
-  applyOpacity(colors.background, 0.75),
-] as const;
+const SCENE_ID = 'ocean';
+const OVERLAY_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
+/** How far the artwork fades out behind the first lines of text. */
+const ARTWORK_OVERLAP = 40;
+/** A shorter artwork area clips the bottom of the scene, and keeps its subject. */
+const MIN_SCENE_HEIGHT = 305;
 
-interface PaywallLayoutProps {
+interface ContentProps {
   pitch: ReactNode;
   panel: ReactNode;
-  onClose: () => void;
 }
 
-/** One column over the scene on a portrait phone, and two panes otherwise. */
-export function PaywallLayout({ pitch, panel, onClose }: PaywallLayoutProps): ReactElement {
+export function PaywallLayout({
+  onClose,
+  ...content
+}: ContentProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLandscape, isTablet } = useLayout();
-  const safeAreaStyle = {
-    marginTop: insets.top,
-    marginLeft: insets.left,
-    marginRight: insets.right,
-  };
+
+  function renderContent(): ReactElement {
+    if (isTablet && isLandscape) return <SideCardContent {...content} />;
+    if (isTablet || isLandscape) return <TwoPaneContent {...content} />;
+    return <ColumnContent {...content} />;
+  }
 
   return (
     <View style={styles.screen}>
-      <SceneBackdrop sceneId="ocean" isAnimated={false} />
+      {renderContent()}
+      <IconButton
+        variant="dark"
+        icon="close"
+        label={t('common.close')}
+        onPress={onClose}
+        style={[
+          styles.closeButton,
+          { top: insets.top + spacing.md, right: insets.right + spacing.lg },
+        ]}
+      />
+    </View>
+  );
+}
+
+/** The artwork takes the height that the text leaves, so that the two never compete. */
+function ColumnContent({ pitch, panel }: ContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScrollView
+      indicatorStyle="white"
+      bounces={false}
+      contentContainerStyle={[styles.grow, { paddingBottom: insets.bottom + spacing.sm }]}
+    >
+      <View style={[styles.artwork, { minHeight: insets.top + spacing.xxxl + ARTWORK_OVERLAP }]}>
+        <View style={[StyleSheet.absoluteFill, { minHeight: insets.top + MIN_SCENE_HEIGHT }]}>
+          <SceneThumbnail sceneId={SCENE_ID} />
+        </View>
+        <LinearGradient colors={OVERLAY_COLORS} locations={[0, 0.7]} style={styles.artworkFade} />
+      </View>
+      <View style={styles.column}>
+        {pitch}
+        {panel}
+      </View>
+    </ScrollView>
+  );
+}
+
+function TwoPaneContent({ pitch, panel }: ContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isTablet } = useLayout();
+  const paddingStyle = {
+    paddingTop: insets.top + sizes.touchTarget + spacing.xl,
+    paddingBottom: insets.bottom + (isTablet ? 2 * spacing.xxl : spacing.lg),
+    paddingHorizontal: Math.max(insets.left, insets.right) + spacing.xxl,
+  };
+
+  return (
+    <>
+      <SceneBackdrop sceneId={SCENE_ID} isAnimated={false} />
       <LinearGradient
         colors={OVERLAY_COLORS}
-        locations={[0.12, 0.4, 1]}
+        locations={isTablet ? [0.4, 0.95] : [0, 0.5]}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.fill, safeAreaStyle]}>
-        <ScrollView
-          indicatorStyle="white"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
-        >
-          {isTablet || isLandscape ? (
-            <View style={styles.panes}>
-              <View style={styles.fill}>{pitch}</View>
-              <GlassCard tone="dark" padding={spacing.xl} style={styles.panelCard}>
-                {panel}
-              </GlassCard>
-            </View>
-          ) : (
-            <View style={styles.column}>
-              {pitch}
-              {panel}
-            </View>
-          )}
-        </ScrollView>
-        <IconButton
-          variant="dark"
-          icon="close"
-          label={t('common.close')}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
-      </View>
-    </View>
+      <ScrollView
+        indicatorStyle="white"
+        bounces={false}
+        contentContainerStyle={[styles.grow, styles.bottomAligned, paddingStyle]}
+      >
+        <View style={styles.panes}>
+          <View style={styles.pane}>{pitch}</View>
+          <GlassCard tone="dark" padding={spacing.xl} style={styles.panelCard}>
+            {panel}
+          </GlassCard>
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+function SideCardContent({ pitch, panel }: ContentProps): ReactElement {
+  return (
+    <>
+      <SceneBackdrop sceneId={SCENE_ID} isAnimated={false} />
+      <ScrollView
+        indicatorStyle="white"
+        bounces={false}
+        contentContainerStyle={[styles.grow, styles.sideContent]}
+      >
+        <GlassCard tone="dark" padding={spacing.xl} style={styles.sideCard}>
+          {pitch}
+          {panel}
+        </GlassCard>
+      </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1 },
-  content: {
+  closeButton: { position: 'absolute' },
+  grow: { flexGrow: 1 },
+  artwork: {
     flexGrow: 1,
-    paddingTop: sizes.touchTarget + spacing.xl,
-    paddingHorizontal: sizes.screenPadding,
+    justifyContent: 'flex-end',
+    marginBottom: -ARTWORK_OVERLAP,
+    overflow: 'hidden',
   },
-  column: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xl },
+  artworkFade: { height: ARTWORK_OVERLAP + spacing.xxxl },
+  column: { gap: spacing.lg, paddingHorizontal: sizes.screenPadding },
+  bottomAligned: { justifyContent: 'flex-end' },
   panes: {
-    flexGrow: 1,
     width: '100%',
-    maxWidth: 920,
+    maxWidth: 1040,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
   },
-  panelCard: { width: '52%', maxWidth: 420, borderRadius: radii.sheet },
-  closeButton: { position: 'absolute', top: spacing.md, left: spacing.lg },
+  pane: { flex: 1 },
+  sideContent: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    padding: sizes.touchTarget + spacing.xl,
+  },
+  sideCard: { width: 400, gap: spacing.xl, borderRadius: radii.sheet },
+  panelCard: { width: '52%', maxWidth: 400, borderRadius: radii.sheet },
 });

@@ -40,7 +40,7 @@ export function PlanCatalog({ onRetry }: PlanCatalogProps): ReactElement {
             {label}
           </AppText>
         </GlassCard>
-        <Button disabled label={t('subscription.subscribe')} onPress={onRetry} />
+        <Button disabled label={t('subscription.subscribe')} onPress={() => undefined} />
       </>
     );
   }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,33 +13,17 @@ import { PlanCatalog } from './PlanCatalog';
 import { describeTransactionOutcome } from './transactionOutcome';
 
 interface PurchasePanelProps {
+  onRetry: () => void;
   onDone: () => void;
 }
 
-/** Queries the store on mount, and discards the last transaction's outcome on unmount. */
-export function PurchasePanel({ onDone }: PurchasePanelProps): ReactElement {
+export function PurchasePanel({ onRetry, onDone }: PurchasePanelProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    status,
-    transaction,
-    hasWriteError,
-    refresh,
-    loadProducts,
-    restore,
-    clearTransactionOutcome,
-  } = useEntitlement((state) => state);
+  const isSubscribed = useEntitlement((state) => state.status === 'active');
+  const transaction = useEntitlement((state) => state.transaction);
+  const hasWriteError = useEntitlement((state) => state.hasWriteError);
+  const restore = useEntitlement((state) => state.restore);
   const outcome = describeTransactionOutcome(transaction);
-  const isSubscribed = status === 'active';
-
-  const queryStore = useCallback(() => {
-    void refresh();
-    void loadProducts();
-  }, [loadProducts, refresh]);
-
-  useEffect(() => {
-    queryStore();
-    return clearTransactionOutcome;
-  }, [clearTransactionOutcome, queryStore]);
 
   return (
     <View style={styles.panel}>
@@ -52,7 +36,7 @@ export function PurchasePanel({ onDone }: PurchasePanelProps): ReactElement {
       {isSubscribed ? (
         <Button label={t('common.done')} onPress={onDone} />
       ) : (
-        <PlanCatalog onRetry={queryStore} />
+        <PlanCatalog onRetry={onRetry} />
       )}
       <View>
         {!isSubscribed && (
