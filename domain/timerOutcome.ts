@@ -6,29 +6,24 @@ import { computeFadeStart, type TimerSetting } from './timer';
 export type TimerOutcome =
   | { kind: 'allNight' }
   | { kind: 'fade'; fadeStartAt: number }
-  | { kind: 'fadeThenStandby'; fadeStartAt: number; wakeAt: number }
+  | { kind: 'fadeThenStandby'; fadeStartAt: number }
   /** The deadline is inside or after the wake window, so no fade happens. */
-  | { kind: 'untilWake'; wakeAt: number };
-
-export interface WakeWindow {
-  windowStartAt: number;
-  wakeAt: number;
-}
+  | { kind: 'untilWake' };
 
 export function predictTimerOutcome(options: {
   timer: TimerSetting;
   playStartedAt: number;
-  wakeWindow: WakeWindow | null;
+  /** The start of the wake window, or null without a wake. */
+  windowStartAt: number | null;
   now: number;
 }): TimerOutcome {
-  const { timer, playStartedAt, wakeWindow, now } = options;
+  const { timer, playStartedAt, windowStartAt, now } = options;
   const fadeStartAt = computeFadeStart(timer, playStartedAt, now);
   if (fadeStartAt === null) return { kind: 'allNight' };
-  if (!wakeWindow) return { kind: 'fade', fadeStartAt };
+  if (windowStartAt === null) return { kind: 'fade', fadeStartAt };
 
-  const { wakeAt, windowStartAt } = wakeWindow;
-  if (fadeStartAt >= windowStartAt) return { kind: 'untilWake', wakeAt };
+  if (fadeStartAt >= windowStartAt) return { kind: 'untilWake' };
   return fadeStartAt + timer.fadeMin * MINUTE_MS < windowStartAt
-    ? { kind: 'fadeThenStandby', fadeStartAt, wakeAt }
+    ? { kind: 'fadeThenStandby', fadeStartAt }
     : { kind: 'fade', fadeStartAt };
 }

@@ -19,7 +19,7 @@ interface HeroRingProps {
 export function useRingSize(): number {
   const { isTablet, isCompactHeight } = useLayout();
   if (isTablet) return 284;
-  return isCompactHeight ? 184 : 212;
+  return isCompactHeight ? 176 : 212;
 }
 
 /** The large ring over the artwork: a value and its caption. */

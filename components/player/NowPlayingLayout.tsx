@@ -30,7 +30,11 @@ export function NowPlayingLayout({ badge, ring, controls }: NowPlayingLayoutProp
       alwaysBounceVertical={false}
       indicatorStyle="white"
       style={safeAreaStyle}
-      contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
+      contentContainerStyle={[
+        styles.content,
+        isCompactHeight && styles.compactContent,
+        isTablet && styles.tabletContent,
+      ]}
     >
       <View style={styles.header}>
         <AppText role="heading" variant="overline">
@@ -43,6 +47,7 @@ export function NowPlayingLayout({ badge, ring, controls }: NowPlayingLayoutProp
           style={[
             styles.stage,
             !isCompactHeight && styles.raisedStage,
+            isTablet && styles.tabletStage,
             isLandscape && isTablet && styles.landscapeStage,
           ]}
         >
@@ -55,7 +60,7 @@ export function NowPlayingLayout({ badge, ring, controls }: NowPlayingLayoutProp
             isLandscape && styles.landscapePanel,
           ]}
         >
-          {controls}
+          <View style={!isLandscape && styles.stackedControls}>{controls}</View>
         </View>
       </View>
     </ScrollView>
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     paddingHorizontal: sizes.screenPadding,
   },
+  compactContent: { paddingHorizontal: spacing.lg },
   tabletContent: {
     paddingTop: spacing.xl,
     paddingBottom: spacing.xxxl,
@@ -85,7 +91,10 @@ const styles = StyleSheet.create({
   landscapeBody: { flexDirection: 'row', gap: spacing.lg },
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.md },
   raisedStage: { paddingBottom: 56 },
-  landscapeStage: { paddingLeft: '8%', paddingBottom: 160 },
+  tabletStage: { paddingBottom: 160 },
+  landscapeStage: { paddingLeft: '8%' },
+  // The height of the player's controls, so that the ring stays in place when the wake begins.
+  stackedControls: { minHeight: 262, justifyContent: 'flex-end' },
   panel: {
     alignSelf: 'center',
     padding: spacing.md,

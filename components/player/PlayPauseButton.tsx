@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { usePlayback } from '@/hooks/useStores';
-
-import { useIsSounding } from './useIsSounding';
+import { isSounding } from '@/stores/playback/playbackState';
 
 export function PlayPauseButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
-  const action = useIsSounding() ? 'pause' : 'play';
+  const action = usePlayback(isSounding) ? 'pause' : 'play';
   const runAction = usePlayback((state) => state[action]);
 
   return (

@@ -19,7 +19,7 @@ export function PlaybackNotice(): ReactElement | null {
   if (session?.isInterrupted) {
     const text = t(session.wake ? 'player.notices.wakeOnHold' : 'player.notices.interrupted');
     return (
-      <GlassCard tone="dark" padding={spacing.md} style={styles.card}>
+      <GlassCard tone="dark" padding={spacing.xs} style={styles.card}>
         <InlineNote tone={session.wake ? 'warning' : 'info'} text={text} style={styles.note} />
       </GlassCard>
     );
@@ -28,7 +28,7 @@ export function PlaybackNotice(): ReactElement | null {
 
   const names = failedSoundIds.map((soundId) => getSound(soundId).name).join(', ');
   return (
-    <GlassCard tone="dark" padding={spacing.xs} style={[styles.card, styles.failure]}>
+    <GlassCard tone="dark" padding={spacing.xs} style={styles.card}>
       <InlineNote
         tone="error"
         text={t('player.notices.failedSounds', { names })}
@@ -41,6 +41,5 @@ export function PlaybackNotice(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
-  failure: { paddingLeft: spacing.md },
-  note: { flex: 1 },
+  note: { flex: 1, padding: spacing.sm },
 });

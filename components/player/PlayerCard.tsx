@@ -56,8 +56,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: 20,
     borderRadius: radii.sheet,
   },
-  summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  summary: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: 10,
+  },
 });

@@ -24,7 +24,7 @@ interface SettingChipProps {
 
 export function SettingChip(props: SettingChipProps): ReactElement {
   const { icon, tint, title, titleIcon, caption, label, isWide = false, onPress } = props;
-  const itemStyle = useRowItemStyle(isWide ? 1.75 : 1);
+  const itemStyle = useRowItemStyle(isWide ? 1.7 : 1);
 
   return (
     <AppPressable aria-label={label} onPress={onPress} style={[styles.chip, itemStyle]}>
@@ -36,7 +36,11 @@ export function SettingChip(props: SettingChipProps): ReactElement {
           </AppText>
           {titleIcon && <Icon name={titleIcon} size={14} color={tint} />}
         </View>
-        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={isWide ? styles.longCaption : styles.caption}
+        >
           {caption}
         </AppText>
       </View>
@@ -62,4 +66,5 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   caption: { fontSize: 12, lineHeight: 16 },
+  longCaption: { fontSize: 11, lineHeight: 16 },
 });

@@ -7,10 +7,10 @@ import { useTimerStatus } from '@/components/timer/useActiveTimer';
 import { Icon } from '@/components/ui/Icon';
 import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 import { usePlayback } from '@/hooks/useStores';
+import { isSounding } from '@/stores/playback/playbackState';
 import { colors } from '@/theme';
 
 import { HeroRing, useRingSize } from './HeroRing';
-import { useIsSounding } from './useIsSounding';
 
 const STATUS_ICONS = {
   allNight: 'infinity',
@@ -22,13 +22,13 @@ export function TimerRing(): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime } = useClockTimeFormat();
   const status = useTimerStatus();
-  const isSounding = useIsSounding();
+  const isAudible = usePlayback(isSounding);
   const standbyWakeAt = usePlayback(({ phase, session }) =>
     phase === 'standby' ? session?.wake?.occurrence.wakeAt : undefined,
   );
   const size = useRingSize();
   const iconSize = Math.round(size * 0.3);
-  const color = isSounding ? colors.accentLight : colors.thumbDimmed;
+  const color = isAudible ? colors.accentLight : colors.thumbDimmed;
 
   function renderMinutes(minutes: number): ReactElement {
     const fontScale = minutes > 60 ? 0.2 : 0.27;
@@ -65,7 +65,7 @@ export function TimerRing(): ReactElement {
     }
     default:
       return (
-        <HeroRing progress={isSounding ? 1 : 0} caption={describeTimerStatus(status)}>
+        <HeroRing progress={isAudible ? 1 : 0} caption={describeTimerStatus(status)}>
           <Icon name={STATUS_ICONS[status.kind]} size={iconSize} color={colors.text} />
         </HeroRing>
       );

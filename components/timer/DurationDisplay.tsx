@@ -5,7 +5,7 @@ import { fontFamilies } from '@/theme';
 
 import { formatMinutes, splitMinutes } from './timerText';
 
-const UNIT_SCALE = 0.34;
+const UNIT_SCALE = 0.38;
 const THIN_SPACE = '\u2009';
 
 interface DurationDisplayProps {
@@ -32,11 +32,11 @@ export function DurationDisplay({ minutes, fontSize }: DurationDisplayProps): Re
       adjustsFontSizeToFit
       style={digitStyle}
     >
-      {splitMinutes(minutes).map(({ value, unit }) => (
+      {splitMinutes(minutes).map(({ value, unit }, index, parts) => (
         <Fragment key={unit}>
           {value}
           <AppText variant="display" color="textSecondary" style={unitStyle}>
-            {THIN_SPACE + unit + THIN_SPACE}
+            {index < parts.length - 1 ? `${THIN_SPACE}${unit} ` : THIN_SPACE + unit}
           </AppText>
         </Fragment>
       ))}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { InlineNote } from '@/components/ui/InlineNote';
 import { useUpcomingWake } from '@/components/wake/useUpcomingWake';
 import type { TimerSetting } from '@/domain/timer';
-import { predictTimerOutcome } from '@/domain/timerOutcome';
+import { predictTimerOutcome, type TimerOutcome } from '@/domain/timerOutcome';
 import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 import { useClockValue } from '@/hooks/useClockValue';
 import { usePlayback } from '@/hooks/useStores';
@@ -23,32 +23,31 @@ export function SessionTimerEditor({ timer, onChange }: SessionTimerEditorProps)
   const { t } = useTranslation();
   const { formatClockTime } = useClockTimeFormat();
   const playStartedAt = usePlayback((state) => state.session?.playStartedAt);
-  const wakeWindow = useUpcomingWake();
+  const wake = useUpcomingWake();
 
-  function describeOutcome(now: number): { caption: string; note: string | null } {
-    const outcome = predictTimerOutcome({
-      timer,
-      playStartedAt: playStartedAt ?? now,
-      wakeWindow,
-      now,
-    });
-    const times = {
-      fadeTime: 'fadeStartAt' in outcome ? formatClockTime(outcome.fadeStartAt) : '',
-      wakeTime: 'wakeAt' in outcome ? formatClockTime(outcome.wakeAt) : '',
-    };
-    return {
-      caption: t(`timer.captions.${outcome.kind}`, times),
-      note: 'wakeAt' in outcome ? t(`timer.notes.${outcome.kind}`, times) : null,
-    };
+  function predictOutcome(now: number): TimerOutcome {
+    const windowStartAt = wake?.windowStartAt ?? null;
+    return predictTimerOutcome({ timer, playStartedAt: playStartedAt ?? now, windowStartAt, now });
   }
 
-  const caption = useClockValue((now) => describeOutcome(now).caption);
-  const note = useClockValue((now) => describeOutcome(now).note);
+  const outcomeKind = useClockValue((now) => predictOutcome(now).kind);
+  const caption = useClockValue((now) => {
+    const outcome = predictOutcome(now);
+    return 'fadeStartAt' in outcome
+      ? t('timer.captions.fade', { time: formatClockTime(outcome.fadeStartAt) })
+      : t(`timer.captions.${outcome.kind}`);
+  });
 
   return (
     <>
       <TimerEditor timer={timer} caption={caption} onChange={onChange} />
-      {note && <InlineNote text={note} style={styles.note} />}
+      {/* Every outcome has a note, so that the stepper does not move while it is pressed. */}
+      {wake && (
+        <InlineNote
+          text={t(`timer.notes.${outcomeKind}`, { time: formatClockTime(wake.wakeAt) })}
+          style={styles.note}
+        />
+      )}
     </>
   );
 }

@@ -82,7 +82,7 @@ export function TimerEditor({ timer, caption, onChange }: TimerEditorProps): Rea
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { flex: 1 },
+  value: { flex: 1, height: 64, justifyContent: 'center' },
   allNight: { fontSize: 38, lineHeight: 52, letterSpacing: -1 },
   caption: { marginBottom: spacing.xl },
 });

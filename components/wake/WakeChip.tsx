@@ -42,7 +42,7 @@ export function WakeChip({ onPress }: { onPress: () => void }): ReactElement {
       icon="weather-sunset-up"
       tint={colors.wake}
       title={title}
-      titleIcon={isBackstopArmed ? 'bell-check' : undefined}
+      titleIcon={isBackstopArmed ? 'bell' : undefined}
       caption={caption}
       label={t('wake.chip.label', { value: labelParts.join(', ') })}
       isWide={upcomingWake !== null && !hasSession}

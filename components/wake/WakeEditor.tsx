@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { InlineNote } from '@/components/ui/InlineNote';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { computeWindowStart, WAKE_STYLES, type WakeSetting } from '@/domain/wake';
+import { computeWindowStart, type WakeSetting } from '@/domain/wake';
 import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useWake } from '@/hooks/useStores';
@@ -15,13 +14,8 @@ import { convertToWallTime } from '@/utils/zonedTime';
 
 import { BackstopCard } from './BackstopCard';
 import { useNextOccurrence } from './useNextOccurrence';
+import { WakeStylePicker } from './WakeStylePicker';
 import { WakeTimeCard } from './WakeTimeCard';
-
-const STYLE_ICONS = {
-  birdsong: 'bird',
-  louder: 'volume-plus',
-  none: 'minus-circle-outline',
-} as const;
 
 interface WakeEditorProps {
   wake: WakeSetting;
@@ -57,14 +51,8 @@ export function WakeEditor({ wake, onChange, onBackstopChange }: WakeEditorProps
       />
       <SectionHeader title={t('wake.styleTitle')} />
       <View style={styles.options}>
-        <SegmentedControl
-          variant="tiles"
+        <WakeStylePicker
           label={t('wake.styleTitle')}
-          options={WAKE_STYLES.map((value) => ({
-            value,
-            label: t(`wake.styles.${value}`),
-            icon: STYLE_ICONS[value],
-          }))}
           value={wake.style}
           onChange={(style) => onChange({ ...wake, style, enabled: true })}
         />

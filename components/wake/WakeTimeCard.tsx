@@ -52,7 +52,7 @@ export function WakeTimeCard(props: WakeTimeCardProps): ReactElement {
             style={styles.digits}
           >
             <AppText {...digitProps} align="center" style={styles.column}>
-              {hour}
+              {hour.padStart(2, '0')}
             </AppText>
             <AppText {...digitProps} align="center" style={styles.separator}>
               {t('wake.time.separator')}

@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
-import type { WakeWindow } from '@/domain/timerOutcome';
 import { computeWindowStart, findPendingOccurrence, type WakeStyle } from '@/domain/wake';
 import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { usePlayback, usePreferences } from '@/hooks/useStores';
 
-export interface UpcomingWake extends WakeWindow {
+interface UpcomingWake {
+  wakeAt: number;
+  windowStartAt: number;
   style: WakeStyle;
 }
 
