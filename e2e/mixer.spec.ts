@@ -4,7 +4,7 @@ import { test, type AppPage } from './support/appPage';
 
 const ADDED_LAYER_VOLUME = 50;
 const KEY_STEP = 5;
-const PRESS_MS = 400;
+const GESTURE_WAIT_MS = 400;
 const RAMP_WAIT_MS = 1000;
 
 async function addLayer(app: AppPage, name: string) {
@@ -35,9 +35,9 @@ async function dragBy(app: AppPage, start: Locator, offsetX: number, offsetY: nu
   await start.hover();
   const { x, y, width, height } = (await start.boundingBox())!;
   await app.page.mouse.down();
-  await app.page.waitForTimeout(PRESS_MS);
+  await app.page.waitForTimeout(GESTURE_WAIT_MS);
   await app.page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 20 });
-  await app.page.waitForTimeout(PRESS_MS);
+  await app.page.waitForTimeout(GESTURE_WAIT_MS);
   await app.page.mouse.up();
 }
 
@@ -73,6 +73,19 @@ test('dragging a handle reorders the layers', async ({ app }) => {
   await expect
     .poll(() => getFaderNames(app))
     .toEqual(['Cabin Wind volume', 'Steady Rain volume', 'Distant Thunder volume']);
+});
+
+test('a drag works after an earlier reorder and a scroll', async ({ app }) => {
+  await app.getButton('Play Cabin storm').click();
+  await app.getButton('Reorder Distant Thunder').press('ArrowUp');
+  await app.page.mouse.wheel(0, 150);
+  await app.page.waitForTimeout(GESTURE_WAIT_MS);
+
+  await dragBy(app, app.getButton('Reorder Cabin Wind'), 0, -110);
+
+  await expect
+    .poll(() => getFaderNames(app))
+    .toEqual(['Steady Rain volume', 'Cabin Wind volume', 'Distant Thunder volume']);
 });
 
 test('the arrow keys on a handle reorder the layers', async ({ app }) => {

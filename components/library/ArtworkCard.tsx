@@ -26,14 +26,19 @@ export function ArtworkCard({
   return (
     <AppPressable style={[styles.card, style]} {...pressableProps}>
       {deferredSceneId && <SceneThumbnail sceneId={deferredSceneId} />}
-      <View style={[StyleSheet.absoluteFill, styles.border, isHighlighted && styles.highlighted]} />
       {children}
+      <View style={[StyleSheet.absoluteFill, styles.border, isHighlighted && styles.highlighted]} />
     </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.raised },
-  border: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  border: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    pointerEvents: 'none',
+  },
   highlighted: { borderWidth: 2, borderColor: colors.accentLight },
 });

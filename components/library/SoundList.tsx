@@ -1,11 +1,12 @@
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SOUNDS } from '@/data/soundCatalog';
 import type { Sound } from '@/domain/sound';
 import { searchSounds, type SoundFilter, type SoundGroup } from '@/domain/soundSearch';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePreferences } from '@/hooks/useStores';
 import { sizes, spacing } from '@/theme';
 
@@ -13,7 +14,6 @@ import { NoSoundsState } from './NoSoundsState';
 import { getFilterName } from './soundFilters';
 import { SoundRow, type SoundActions } from './SoundRow';
 
-const STACKED_ROW_FONT_SCALE = 1.3;
 /** Keeps the rows under the finger still when a favorite is inserted above them. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
@@ -47,7 +47,7 @@ export const SoundList = memo(function SoundList({
   onFilterChange,
 }: SoundListProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const favoriteSoundIds = usePreferences((state) => state.favoriteSoundIds);
   const listRef = useRef<FlatList<ListItem>>(null);
   const isSearching = query !== '';
@@ -77,7 +77,7 @@ export const SoundList = memo(function SoundList({
       <SoundRow
         sound={item.sound}
         isFavorite={favoriteSoundIds.includes(item.sound.id)}
-        isStacked={fontScale >= STACKED_ROW_FONT_SCALE}
+        isStacked={hasLargeText}
         actions={actions}
       />
     );

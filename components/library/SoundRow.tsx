@@ -9,10 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import type { Sound } from '@/domain/sound';
 import { usePlayback } from '@/hooks/useStores';
-import { getDraftLayers, type PlaybackData } from '@/stores/playback/playbackState';
+import { getDraftLayers, isSounding, type PlaybackData } from '@/stores/playback/playbackState';
 import { applyOpacity, colors, familyColors, spacing } from '@/theme';
 
-import { isAudible } from './isAudible';
 import { PreviewButton, ROW_BUTTON_SIZE } from './PreviewButton';
 import type { PreviewControls } from './usePreview';
 
@@ -36,7 +35,7 @@ interface SoundRowProps {
 
 function getSoundStatus(state: PlaybackData, soundId: string): 'previewing' | 'playing' | null {
   if (state.previewSoundId === soundId) return 'previewing';
-  if (!isAudible(state) || state.failedSoundIds.includes(soundId)) return null;
+  if (!isSounding(state) || state.failedSoundIds.includes(soundId)) return null;
   const layer = state.selection.layers.find((candidate) => candidate.soundId === soundId);
   return layer && !layer.muted ? 'playing' : null;
 }

@@ -55,12 +55,7 @@ export function DraftEditor({ onAddLayer, onSave }: DraftEditorProps): ReactElem
           style={styles.action}
         />
       </View>
-      {isFull && (
-        <InlineNote
-          text={t('mixer.fullNote', { maxLayerCount: MAX_LAYER_COUNT })}
-          style={styles.note}
-        />
-      )}
+      {isFull && <InlineNote text={t('mixer.fullNote')} style={styles.note} />}
     </View>
   );
 }

@@ -47,9 +47,9 @@ const styles = StyleSheet.create({
     minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingTop: spacing.sm,
   },
-  title: { marginRight: spacing.sm },
+  title: { marginRight: spacing.md },
   name: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -22,12 +22,18 @@ export function LayerList(): ReactElement {
     useShallow((state) => getDraftLayers(state).map((layer) => layer.soundId)),
   );
   const moveLayer = usePlayback((state) => state.moveLayer);
+  const [contentHeight, setContentHeight] = useState(0);
+  const rowHeight = contentHeight / soundIds.length;
 
   return (
     <DraggableFlatList
       data={soundIds}
       keyExtractor={(soundId) => soundId}
       renderItem={renderLayer}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      // Only rows that the list considers visible accept a drop, and its own measurements of a
+      // row can be stale after a reorder.
+      getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       onDragEnd={({ from, to }) => {
         if (from !== to) moveLayer(from, to);
       }}

@@ -8,6 +8,7 @@ import { GlassCard } from '@/components/ui/GlassCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { getSound } from '@/data/soundCatalog';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePlayback } from '@/hooks/useStores';
 import { getDraftLayers } from '@/stores/playback/playbackState';
 import { colors, familyColors, shadows, sizes, spacing } from '@/theme';
@@ -27,6 +28,7 @@ export const LayerRow = memo(function LayerRow({
   onDragStart,
 }: LayerRowProps): ReactElement | null {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const layer = usePlayback((state) =>
     getDraftLayers(state).find((candidate) => candidate.soundId === soundId),
   );
@@ -49,12 +51,16 @@ export const LayerRow = memo(function LayerRow({
       <ReorderHandle sound={sound} index={layer.order} onDragStart={onDragStart} />
       <View style={styles.body}>
         <View style={styles.row}>
-          <IconTile
-            family={family}
-            icon={sound.icon}
-            tint={muted ? colors.thumbDimmed : undefined}
-            size={36}
-          />
+          {!hasLargeText && (
+            <View style={styles.icon}>
+              <IconTile
+                family={family}
+                icon={sound.icon}
+                tint={muted ? colors.thumbDimmed : undefined}
+                size={36}
+              />
+            </View>
+          )}
           <View style={styles.title}>
             <AppText variant="bodyStrong" color={muted ? 'textSecondary' : 'text'}>
               {name}
@@ -106,7 +112,8 @@ const styles = StyleSheet.create({
   dragging: { backgroundColor: colors.raised, boxShadow: shadows.floating },
   body: { flex: 1, paddingTop: 7, paddingRight: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingLeft: 10 },
+  icon: { marginRight: 10 },
+  title: { flex: 1 },
   fader: { flex: 1, marginLeft: -spacing.sm },
   volume: { minWidth: sizes.touchTarget, fontVariant: ['tabular-nums'] },
 });

@@ -1,18 +1,26 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ArtworkCard } from '@/components/library/ArtworkCard';
-import { isAudible } from '@/components/library/isAudible';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { findSound } from '@/data/soundCatalog';
 import type { NamedMix } from '@/domain/mix';
+import { useLayout } from '@/hooks/useLayout';
 import { usePlayback } from '@/hooks/useStores';
-import { colors, radii, spacing } from '@/theme';
+import { isSounding } from '@/stores/playback/playbackState';
+import { applyOpacity, colors, radii, spacing } from '@/theme';
 
 const PLAY_CIRCLE_SIZE = 40;
+/** The scrim grows with the name, which may reach the bright part of a scene. */
+const SCRIM_COLORS = [
+  applyOpacity(colors.background, 0),
+  applyOpacity(colors.background, 0.66),
+] as const;
+const SCRIM_LOCATIONS = [0, 0.36] as const;
 
 interface MixCardProps {
   mix: NamedMix;
@@ -22,7 +30,8 @@ interface MixCardProps {
 
 export const MixCard = memo(function MixCard({ mix, onOpenMenu }: MixCardProps): ReactElement {
   const { t } = useTranslation();
-  const isPlaying = usePlayback((state) => isAudible(state) && state.selection.refId === mix.id);
+  const { isTablet } = useLayout();
+  const isPlaying = usePlayback((state) => isSounding(state) && state.selection.refId === mix.id);
   const playMix = usePlayback((state) => state.playMix);
   const pause = usePlayback((state) => state.pause);
   const { name } = mix;
@@ -39,18 +48,18 @@ export const MixCard = memo(function MixCard({ mix, onOpenMenu }: MixCardProps):
         isHighlighted={isPlaying}
         onPress={() => (isPlaying ? pause() : playMix(mix))}
         onLongPress={onOpenMenu && (() => onOpenMenu(mix))}
-        style={styles.card}
+        style={[styles.card, isTablet && styles.tabletCard]}
       >
         <View style={styles.content}>
           <View style={[styles.playCircle, isPlaying && styles.activePlayCircle]}>
             <Icon name={isPlaying ? 'pause' : 'play'} size={22} />
           </View>
-          <View style={styles.text}>
+          <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.text}>
             <AppText variant="bodyStrong">{name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {caption}
             </AppText>
-          </View>
+          </LinearGradient>
         </View>
       </ArtworkCard>
       {onOpenMenu && (
@@ -71,16 +80,18 @@ export const MixCard = memo(function MixCard({ mix, onOpenMenu }: MixCardProps):
 const styles = StyleSheet.create({
   container: { flex: 1 },
   card: { flexGrow: 1, minHeight: 150 },
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xl, padding: spacing.md },
+  tabletCard: { minHeight: 184 },
+  content: { flexGrow: 1, justifyContent: 'space-between' },
   playCircle: {
     width: PLAY_CIRCLE_SIZE,
     height: PLAY_CIRCLE_SIZE,
+    margin: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
   activePlayCircle: { backgroundColor: colors.accent },
-  text: { paddingHorizontal: spacing.xxs },
+  text: { paddingTop: spacing.xxl, paddingHorizontal: 14, paddingBottom: spacing.md },
   options: { position: 'absolute', top: 10, right: 6 },
 });

@@ -1,10 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { STARTER_MIXES } from '@/data/starterMixes';
 import type { NamedMix } from '@/domain/mix';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLayout } from '@/hooks/useLayout';
 import { useMixes } from '@/hooks/useStores';
 import { sizes, spacing } from '@/theme';
@@ -13,7 +14,6 @@ import { MixCard } from './MixCard';
 import { NoSavedMixesCard } from './NoSavedMixesCard';
 
 const CARD_GAP = 10;
-const LARGE_FONT_SCALE = 1.5;
 
 type SectionId = 'saved' | 'starter';
 
@@ -41,9 +41,9 @@ function createListItems(sectionId: SectionId, mixes: NamedMix[], columnCount: n
 
 function useColumnCount(): number {
   const { isTablet, isLandscape } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const columnCount = isTablet && isLandscape ? 3 : 2;
-  return fontScale >= LARGE_FONT_SCALE ? columnCount - 1 : columnCount;
+  return hasLargeText ? columnCount - 1 : columnCount;
 }
 
 /** The saved mixes and then the starter mixes, as rows of cards. */

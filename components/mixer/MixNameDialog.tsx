@@ -12,6 +12,11 @@ import {
 } from '@/domain/mix';
 import type { SaveMixResult } from '@/stores/mixesStore';
 
+interface Rejection {
+  name: string;
+  error: MixNameError | 'storage';
+}
+
 interface MixNameDialogProps {
   visible: boolean;
   title: string;
@@ -39,15 +44,17 @@ export function MixNameDialog({
 }: MixNameDialogProps): ReactElement {
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState<string | null>(null);
-  const [error, setError] = useState<MixNameError | 'storage' | null>(null);
+  const [rejection, setRejection] = useState<Rejection | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const name = typedName ?? defaultName;
+  const error = rejection?.name === name ? rejection.error : null;
   const maxLength = MAX_MIX_NAME_LENGTH;
   const errorText = error && t(`mixer.name.errors.${error}`, { maxLength });
 
-  function changeName(nextName: string | null): void {
-    setTypedName(nextName);
-    setError(null);
+  function resetDialog(): void {
+    setTypedName(null);
+    setRejection(null);
+    onHidden?.();
   }
 
   async function submitName(): Promise<void> {
@@ -56,7 +63,7 @@ export function MixNameDialog({
     const result = await onSubmit(name);
     setIsSaving(false);
     if (result.status === 'rejected') {
-      setError(result.error);
+      setRejection({ name, error: result.error });
       return;
     }
     onClose();
@@ -72,10 +79,7 @@ export function MixNameDialog({
       onClose={onClose}
       // A stray tap must not discard typed text.
       onBackdropPress={name === defaultName ? onClose : Keyboard.dismiss}
-      onHidden={() => {
-        changeName(null);
-        onHidden?.();
-      }}
+      onHidden={resetDialog}
     >
       {children}
       <TextField
@@ -84,7 +88,7 @@ export function MixNameDialog({
         hint={t('mixer.name.length', { length: getMixNameLength(name), maxLength })}
         error={error === 'storage' ? null : errorText}
         value={name}
-        onChangeText={changeName}
+        onChangeText={setTypedName}
         onSubmitEditing={submitName}
         autoFocus
         autoCorrect={false}

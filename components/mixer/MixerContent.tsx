@@ -6,14 +6,15 @@ import type { NamedMix } from '@/domain/mix';
 import { useLayout } from '@/hooks/useLayout';
 import { sizes, spacing } from '@/theme';
 
+import { DraftArtwork } from './DraftArtwork';
 import { DraftEditor } from './DraftEditor';
 import { MixList } from './MixList';
 import { SavedMixModals, type SavedMixModal } from './SavedMixModals';
 import { SaveMixDialog } from './SaveMixDialog';
 
-/** Owns the modals, since a list that contained one would capture its first tap and its scrolling. */
+/** The modals are outside the lists, which would take their first tap to dismiss the keyboard. */
 export function MixerContent(): ReactElement {
-  const { hasRail } = useLayout();
+  const { hasRail, isTablet } = useLayout();
   const [draftModal, setDraftModal] = useState<'picker' | 'save' | null>(null);
   const [mixModal, setMixModal] = useState<SavedMixModal | null>(null);
   // Outlives the menu, because its dialogs open after it has closed.
@@ -40,6 +41,7 @@ export function MixerContent(): ReactElement {
         <View style={[styles.fill, styles.row]}>
           <View style={styles.draftPane}>
             <ScrollView indicatorStyle="white" contentContainerStyle={styles.draftContent}>
+              {isTablet && <DraftArtwork />}
               {draftEditor}
             </ScrollView>
           </View>
@@ -68,5 +70,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   draftPane: { width: '48%', maxWidth: 460 },
-  draftContent: { paddingLeft: sizes.screenPadding, paddingBottom: spacing.xl },
+  draftContent: { flexGrow: 1, paddingLeft: sizes.screenPadding, paddingBottom: spacing.xl },
 });
