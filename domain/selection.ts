@@ -43,7 +43,7 @@ export function isSameItem(first: Selection, second: Selection): boolean {
   return first.kind === second.kind && first.refId === second.refId;
 }
 
-export function areSelectionsEqual(first: Selection, second: Selection): boolean {
+function areSelectionsEqual(first: Selection, second: Selection): boolean {
   return (
     isSameItem(first, second) &&
     first.name === second.name &&

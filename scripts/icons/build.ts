@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
@@ -8,8 +7,9 @@ import {
   BRAND_MARK_VIEW_BOX,
 } from '@/components/scenes/geometry/brandMarkShapes';
 
+import { getChromiumLaunchOptions } from '../chromium';
+
 const OUTPUT_DIRECTORY = 'assets/images';
-const BROWSER_NAMES = ['chromium', 'chromium-browser'];
 const NIGHT_SKY =
   'radial-gradient(circle at 46% 42%, #ffb59b26, transparent 42%),' +
   'radial-gradient(circle at 50% 112%, #4467e399, transparent 62%),' +
@@ -49,17 +49,6 @@ const ICONS: Icon[] = [
   },
 ];
 
-function findChromium(): string {
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => BROWSER_NAMES.map((name) => path.join(directory, name)))
-    .find((candidatePath) => existsSync(candidatePath));
-  if (!executablePath) {
-    throw new Error(`PATH contains none of: ${BROWSER_NAMES.join(', ')}.`);
-  }
-  return executablePath;
-}
-
 function createIconHtml(icon: Icon): string {
   const shapes = BRAND_MARK_SHAPES.map(
     (shape, index) => `
@@ -79,7 +68,7 @@ function createIconHtml(icon: Icon): string {
 }
 
 async function buildIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {

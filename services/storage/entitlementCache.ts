@@ -1,18 +1,11 @@
-import * as v from 'valibot';
-
 import { entitlementSchema, type Entitlement } from '@/domain/entitlement';
+import { createTaskQueue } from '@/utils/taskQueue';
 
+import { decodeRecord, encodeRecord } from './recordFormat';
 import type { SecureStorage } from './secureStorage';
 
 export const ENTITLEMENT_KEY = 'duskwell.entitlement';
 export const ENTITLEMENT_BACKUP_KEY = 'duskwell.entitlement.backup';
-const FORMAT_VERSION = 1;
-
-const recordSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.literal(FORMAT_VERSION), data: entitlementSchema }),
-);
 
 export interface EntitlementCache {
   /**
@@ -25,23 +18,19 @@ export interface EntitlementCache {
 }
 
 export function createEntitlementCache(storage: SecureStorage): EntitlementCache {
-  let lastWrite = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   return {
     async read() {
       const text = await storage.getItem(ENTITLEMENT_KEY);
       if (text === null) return null;
-      const record = v.safeParse(recordSchema, text);
-      if (record.success) return record.output.data;
+      const entitlement = decodeRecord(entitlementSchema, text);
+      if (entitlement) return entitlement;
       await storage.setItem(ENTITLEMENT_BACKUP_KEY, text);
       return null;
     },
 
-    write(entitlement) {
-      const text = JSON.stringify({ version: FORMAT_VERSION, data: entitlement });
-      const writeRecord = (): Promise<void> => storage.setItem(ENTITLEMENT_KEY, text);
-      lastWrite = lastWrite.then(writeRecord, writeRecord);
-      return lastWrite;
-    },
+    write: (entitlement) =>
+      enqueue(() => storage.setItem(ENTITLEMENT_KEY, encodeRecord(entitlement))),
   };
 }

@@ -33,8 +33,8 @@ export function createAudioEventHandler(
     showSoundFailure(getSound(soundId).name);
     if (failedSoundIds.length < getState().selection.layers.length) return;
 
-    replaceWakeStyle('louder', 'birdsong');
     if (getState().phase !== 'waking') runner.dispatch({ type: 'paused', cause: 'system' }, 'cut');
+    replaceWakeStyle('louder', 'birdsong');
   }
 
   function handleTrackFailure(trackId: string): void {

@@ -24,7 +24,7 @@ export function createDraftActions(context: PlaybackContext, runner: SessionRunn
     const failedSoundIds = getState().failedSoundIds.filter((failedId) =>
       selection.layers.some(({ soundId }) => soundId === failedId),
     );
-    // With only failed layers left, they are tried again, so that silence never shows as playing.
+    // With only failed layers left, they are tried again.
     const hasPlayableLayer = failedSoundIds.length < selection.layers.length;
     setState({
       selection,

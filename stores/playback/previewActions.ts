@@ -28,9 +28,8 @@ export function createPreviewActions(
       context.setState({ previewSoundId: soundId });
       runner.syncAudio('ramp');
 
-      // The preview takes audio focus back, so a suspended wake can be pending again.
-      const { session } = context.getState();
-      if (session?.isInterrupted && session.wake) {
+      // The preview takes audio focus back, which leaves a pause, and a wake can be pending again.
+      if (context.getState().session?.isInterrupted) {
         runner.dispatch({ type: 'paused', cause: 'system' }, 'follow');
       }
     },

@@ -45,9 +45,15 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
     if (phase === 'ended') {
       live = null;
       setState({ session: null, phase: 'idle', stopRequest: null });
-    } else {
-      setState({ session, phase });
+      return;
     }
+
+    // Silence must never show as playing, so if every layer has failed, they are tried again.
+    const { failedSoundIds, selection } = getState();
+    const shouldRetry =
+      (phase === 'playing' || phase === 'fading') &&
+      failedSoundIds.length === selection.layers.length;
+    setState({ session, phase, failedSoundIds: shouldRetry ? [] : failedSoundIds });
   }
 
   function dispatch(action: SessionAction, transition: AudioTransition): void {

@@ -225,6 +225,16 @@ describe('failures', () => {
     expect(device.getVolumes()).toEqual({ [RAIN]: matchVolume(RAIN) });
   });
 
+  test('lock-screen Play tries again after every layer has failed', async () => {
+    const device = await startLockedNight();
+    device.nativeAudio.remainingLoadFailures.set('box-fan', 2);
+    device.playback.playSound('box-fan');
+    await device.advance(2 * SECOND_MS);
+    device.nativeAudio.pressLockScreenPlay();
+    await device.flush();
+    expect(Object.keys(device.getVolumes())).toEqual(['box-fan']);
+  });
+
   test('removing the last playable layer tries the failed layer again', async () => {
     const device = await startNight();
     device.nativeAudio.remainingLoadFailures.set('box-fan', 2);

@@ -299,6 +299,16 @@ test('the wake is pending again once a preview takes audio focus back', async ()
   expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
 });
 
+test('a wake saved after a preview took audio focus back sounds', async () => {
+  const device = await startNight();
+  device.nativeAudio.playOtherApp();
+  await device.flush();
+  device.playback.playPreview('box-fan');
+  await saveWake(device);
+  await device.lock();
+  expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
+});
+
 test('a snooze does not cover the wake time after the clock is set back', async () => {
   const device = await startLockedNight({ wake: {} });
   await device.advanceTo('06:46', STEP_MS);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { TimerSetting } from '@/domain/timer';
 import { WAKE_STYLES } from '@/domain/wake';
