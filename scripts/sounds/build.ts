@@ -8,7 +8,7 @@ import { recordResults } from './pipeline/catalog';
 import { parseGroup, parseJobCount } from './pipeline/options';
 import { buildSupportAssets } from './pipeline/supportAssets';
 import { runTasks } from './pipeline/workerPool';
-import { loadPresets, PRESET_GROUPS } from './presets/registry';
+import { getPreset, PRESET_GROUPS, type PresetGroup, PRESETS } from './presets/registry';
 
 /** Returns the results of the tasks that met every limit, keyed by sound id. */
 async function buildLoops(tasks: BuildTask[], jobCount: number): Promise<Map<string, BuildResult>> {
@@ -20,8 +20,7 @@ async function buildLoops(tasks: BuildTask[], jobCount: number): Promise<Map<str
       return;
     }
     const { measurements, violations } = outcome.result;
-    const cpuTime = `node cpu ${outcome.cpuSec.toFixed(1)} s`;
-    console.log(`${id.padEnd(24)} ${formatMeasurements(measurements)}  ${cpuTime}`);
+    console.log(`${id.padEnd(24)} ${formatMeasurements(measurements)}`);
     for (const violation of violations) console.error(`FAIL ${id}: ${violation}`);
     if (violations.length === 0) results.set(id, outcome.result);
   });
@@ -45,15 +44,12 @@ async function runBuild(): Promise<void> {
   if (values.support || !hasLoopFilter) buildSupportAssets(outputDirectory);
   if (values.support && !hasLoopFilter) return;
 
-  const presets = await loadPresets(values.family?.map(parseGroup) ?? PRESET_GROUPS);
-  const unknownId = ids?.find((id) => !presets.some((preset) => preset.id === id));
-  if (unknownId !== undefined) throw new Error(`--id "${unknownId}" matches no preset`);
-
-  const tasks = presets
-    .filter(({ id }) => ids?.includes(id) ?? true)
-    .map(({ id, group }) => ({ id, group, outputDirectory }));
+  const groups: readonly PresetGroup[] = values.family?.map(parseGroup) ?? PRESET_GROUPS;
+  const tasks = (ids?.map(getPreset) ?? PRESETS)
+    .filter(({ group }) => groups.includes(group))
+    .map(({ id }) => ({ id, outputDirectory }));
   const results = await buildLoops(tasks, jobCount);
-  if (outputDirectory === undefined) recordResults(presets, results);
+  if (outputDirectory === undefined) recordResults(PRESETS, results);
   console.log(`${results.size} of ${tasks.length} loops meet every limit.`);
   if (results.size < tasks.length) process.exitCode = 1;
 }

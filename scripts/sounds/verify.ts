@@ -50,10 +50,7 @@ async function runVerify(): Promise<void> {
     ...findLibraryViolations(catalog, readdirSync(SOUNDS_DIRECTORY), totalSizeMb),
     ...findSupportAssetViolations(),
   ];
-  const tasks: VerifyTask[] = [
-    ...catalog.map((sound) => ({ ...sound, group: sound.family })),
-    { ...readWakeBirdsong(), id: WAKE_BIRDSONG_ID, group: 'wake' },
-  ];
+  const tasks: VerifyTask[] = [...catalog, { ...readWakeBirdsong(), id: WAKE_BIRDSONG_ID }];
   const loops: PlayedMeasurements[] = [];
   await runTasks<VerifyTask, VerifyResult>(
     require.resolve('./pipeline/verifyWorker'),

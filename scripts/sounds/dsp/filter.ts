@@ -51,11 +51,6 @@ export function designPeak(centerHz: number, q: number, gainDb: number): Biquad 
   return designBiquad(centerHz, q * Math.sqrt(gain), { low: 1, band: gain, high: 1 });
 }
 
-export function designHighShelf(cornerHz: number, gainDb: number): Biquad {
-  const gain = convertDbToGain(gainDb);
-  return designBiquad(cornerHz, Math.SQRT1_2, { low: 1, band: Math.sqrt(gain), high: gain });
-}
-
 function runBiquad(signal: Float32Array, biquad: Biquad, warmUpLength: number): void {
   const { b0, b1, b2, a1, a2 } = biquad;
   let state1 = 0;

@@ -65,6 +65,11 @@ export function computeStereoRms({ left, right }: Stereo): number {
   return Math.hypot(computeRms(left), computeRms(right)) / Math.SQRT2;
 }
 
+/** Scales `event` in place to an energy of 1, and returns it. */
+export function normalizeEnergy(event: Float32Array): Float32Array {
+  return applyGain(event, 1 / (computeRms(event) * Math.sqrt(event.length)));
+}
+
 export interface Layer {
   signal: Stereo;
   /** RMS level in the mix, whatever the level of `signal`. */

@@ -26,7 +26,7 @@ interface Flutter {
 }
 
 /** The noise of turbulent air or water. */
-interface Turbulence {
+interface DrivenTurbulence {
   /** Power spectral density in dB, keyed by frequency in Hz. */
   spectrumDb: LevelTable;
   /** Low-pass cutoff from zero to very high intensity: a faster flow has smaller eddies. */
@@ -36,7 +36,9 @@ interface Turbulence {
 
 /** A sound source whose amplitude follows an intensity signal, such as a gust or a wave. */
 export type DrivenSource =
-  { turbulence: Turbulence } | { grains: GrainCloud; clustering?: Flutter } | { strikes: Strikes };
+  | { turbulence: DrivenTurbulence }
+  | { grains: GrainCloud; clustering?: Flutter }
+  | { strikes: Strikes };
 
 /** The space in which the listener hears the layers. */
 export interface Acoustics {
@@ -77,7 +79,11 @@ function sweepCutoff(noise: Float32Array, envelope: Float32Array, range: Range):
   return sweepFilter(noise, 'lowPass', cutoffHz, CUTOFF_Q);
 }
 
-function renderTurbulence(context: RenderContext, source: Turbulence, intensity: Stereo): Stereo {
+function renderDrivenTurbulence(
+  context: RenderContext,
+  source: DrivenTurbulence,
+  intensity: Stereo,
+): Stereo {
   const { length, random } = context;
   const spectrum = interpolateSpectrum(listLevels(source.spectrumDb));
   const noise = createStereoNoise(length, random, spectrum, CHANNEL_CORRELATION);
@@ -98,7 +104,7 @@ export function renderDrivenSource(
   source: DrivenSource,
   intensity: Stereo,
 ): Stereo {
-  if ('turbulence' in source) return renderTurbulence(context, source.turbulence, intensity);
+  if ('turbulence' in source) return renderDrivenTurbulence(context, source.turbulence, intensity);
   if ('strikes' in source) return renderStrikes(context, source.strikes, intensity.left);
   const { grains, clustering } = source;
   const clusteredIntensity = clustering

@@ -3,9 +3,8 @@ import { designBandPass, designLowPass, filterEvent } from '../dsp/filter';
 import type { Random } from '../dsp/random';
 import type { Range } from '../dsp/range';
 import { fadeEvent, renderModes } from '../dsp/resonator';
-import { convertDbToGain, convertSecToSamples } from '../dsp/signal';
+import { convertDbToGain, convertSecToSamples, normalizeEnergy } from '../dsp/signal';
 import { renderWaterBubble } from './waterBubbles';
-import { normalizeEnergy } from './waterLayer';
 
 /** How a surface responds to a drop. Each `levelDb` is an energy relative to the contact pulse. */
 export interface Surface {
@@ -88,7 +87,7 @@ function mixComponents(random: Random, components: ImpactComponent[]): Float32Ar
   return impact;
 }
 
-function renderImpact(random: Random, surface: Surface, modesHz: number[]): Float32Array {
+function renderDropImpact(random: Random, surface: Surface, modesHz: number[]): Float32Array {
   const { contact, modes, splash, bubble, cutoffHz } = surface;
   const components = [{ signal: renderContact(random, contact), levelDb: 0, delaySec: 0 }];
   if (modes) {
@@ -129,5 +128,5 @@ function drawModeFrequencies(random: Random, modes: NonNullable<Surface['modes']
 /** `count` different impacts, each with an energy of 1, on one object made of `surface`. */
 export function renderImpactBank(random: Random, surface: Surface, count: number): Float32Array[] {
   const modesHz = surface.modes ? drawModeFrequencies(random, surface.modes) : [];
-  return Array.from({ length: count }, () => renderImpact(random, surface, modesHz));
+  return Array.from({ length: count }, () => renderDropImpact(random, surface, modesHz));
 }

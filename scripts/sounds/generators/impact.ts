@@ -7,11 +7,10 @@ import type { Random } from '../dsp/random';
 import { fadeEvent, renderModes } from '../dsp/resonator';
 import {
   addSignal,
-  applyGain,
-  computeRms,
   convertDbToGain,
   convertSecToSamples,
   createStereo,
+  normalizeEnergy,
   type Stereo,
 } from '../dsp/signal';
 import type { RenderContext } from '../presets/preset';
@@ -60,10 +59,6 @@ function renderNoiseBurst(random: Random, centerHz: number, decaySec: number): F
   }
   const bandPass = designBandPass(centerHz, NOISE_BAND_Q);
   return filterEvent(burst, [bandPass, bandPass]);
-}
-
-function normalizeEnergy(event: Float32Array): Float32Array {
-  return applyGain(event, 1 / (computeRms(event) * Math.sqrt(event.length)));
 }
 
 function renderImpact(random: Random, impact: Impact): Float32Array {

@@ -8,10 +8,11 @@ import {
   convertDbToGain,
   convertSecToSamples,
   createStereo,
+  normalizeEnergy,
   type Stereo,
 } from '../dsp/signal';
 import type { RenderContext } from '../presets/preset';
-import { drawDistanceGain, normalizeEnergy } from './waterLayer';
+import { drawDistanceGain } from './waterLayer';
 
 /**
  * Distant thunder. Every segment of a lightning channel sends out an N-shaped shock wave. The

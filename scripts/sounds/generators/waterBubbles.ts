@@ -8,6 +8,7 @@ import {
   convertDbToGain,
   convertSecToSamples,
   createStereo,
+  normalizeEnergy,
   SAMPLE_RATE,
   type Stereo,
 } from '../dsp/signal';
@@ -15,7 +16,6 @@ import {
   convertOctaveLevelsToSpectrum,
   drawClusterSize,
   drawDistanceGain,
-  normalizeEnergy,
   type OctaveLevels,
   type WaterContext,
 } from './waterLayer';

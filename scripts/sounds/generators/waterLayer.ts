@@ -1,10 +1,11 @@
+import { type LevelTable, listLevels } from '../dsp/levelTable';
 import type { Random } from '../dsp/random';
-import { applyGain, computeRms, convertDbToGain } from '../dsp/signal';
+import { convertDbToGain } from '../dsp/signal';
 import { interpolateSpectrum, type Spectrum } from '../dsp/spectrum';
 import type { RenderContext } from '../presets/preset';
 
 /** Level in dB of the octave band around each frequency in Hz. Pink noise has equal levels. */
-export type OctaveLevels = Readonly<Record<number, number>>;
+export type OctaveLevels = LevelTable;
 
 export interface WaterContext extends RenderContext {
   /** Rainfall or flow per sample, around 1. All layers of a scene follow it. */
@@ -13,16 +14,11 @@ export interface WaterContext extends RenderContext {
 
 export function convertOctaveLevelsToSpectrum(octaveLevelsDb: OctaveLevels): Spectrum {
   return interpolateSpectrum(
-    Object.entries(octaveLevelsDb).map(([key, levelDb]) => {
-      const frequencyHz = Number(key);
-      return [frequencyHz, levelDb - 10 * Math.log10(frequencyHz)];
-    }),
+    listLevels(octaveLevelsDb).map(([frequencyHz, levelDb]) => [
+      frequencyHz,
+      levelDb - 10 * Math.log10(frequencyHz),
+    ]),
   );
-}
-
-/** Scales `event` in place to an energy of 1, and returns it. */
-export function normalizeEnergy(event: Float32Array): Float32Array {
-  return applyGain(event, 1 / (computeRms(event) * Math.sqrt(event.length)));
 }
 
 /**

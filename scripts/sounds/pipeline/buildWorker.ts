@@ -1,4 +1,4 @@
-import { loadPreset, type PresetGroup } from '../presets/registry';
+import { getPreset } from '../presets/registry';
 import { buildSound } from './buildSound';
 import { readCatalog } from './catalog';
 import { RECORDINGS_DIRECTORY } from './paths';
@@ -7,12 +7,11 @@ import { serveTasks } from './workerPool';
 
 export interface BuildTask {
   id: string;
-  group: PresetGroup;
   outputDirectory?: string;
 }
 
-serveTasks(async ({ id, group, outputDirectory }: BuildTask) => {
-  const preset = await loadPreset(group, id);
+serveTasks(({ id, outputDirectory }: BuildTask) => {
+  const preset = getPreset(id);
   const source = selectSource(preset, readCatalog(), RECORDINGS_DIRECTORY);
   return buildSound(preset, source, outputDirectory);
 });

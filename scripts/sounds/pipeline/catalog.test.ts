@@ -1,21 +1,23 @@
 import type { Sound } from '@/domain/sound';
 
 import type { Measurements } from '../analysis/measurements';
-import type { RegisteredPreset } from '../presets/registry';
-import { SPACE_PRESETS } from '../presets/space';
+import { PRESETS } from '../presets/registry';
 import type { BuildResult } from './buildSound';
 import { mergeCatalog, readCatalog } from './catalog';
 
 const catalog = readCatalog();
-const presets = SPACE_PRESETS.map((preset): RegisteredPreset => ({ ...preset, group: 'space' }));
 
 function mergeSaturn(origin: Sound['origin']): Sound[] {
   const measurements = { durationSec: 80, integratedLufs: -21 } as Measurements;
   const result: BuildResult = { origin, measurements, violations: [] };
-  return mergeCatalog(catalog, presets, new Map([['saturn-radio', result]]));
+  return mergeCatalog(catalog, PRESETS, new Map([['saturn-radio', result]]));
 }
 
 const isSaturn = ({ id }: Sound): boolean => id === 'saturn-radio';
+
+test('the committed catalog has the names, icons and order of the presets', () => {
+  expect(mergeCatalog(catalog, PRESETS, new Map())).toEqual(catalog);
+});
 
 test('a built sound gets its measured duration and gain', () => {
   expect(mergeSaturn('synthesized').find(isSaturn)).toMatchObject({ durationSec: 80, gainDb: -2 });

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type Sound, SOUND_FAMILIES, type SoundFamily } from '@/domain/sound';
+import type { Sound, SoundFamily } from '@/domain/sound';
 
 import { PLAYBACK_LUFS } from '../analysis/limits';
 import type { Measurements } from '../analysis/measurements';
@@ -52,25 +52,18 @@ function createEntry(
   };
 }
 
-/**
- * Rebuilds the entries of each family in `presets`, in preset order. A preset without a result
- * keeps its measured values, and the other families keep their entries.
- */
+/** Lists `presets` in order. A preset without a result keeps its measured values from `catalog`. */
 export function mergeCatalog(
   catalog: Sound[],
   presets: RegisteredPreset[],
   results: Map<string, BuildResult>,
 ): Sound[] {
-  return SOUND_FAMILIES.flatMap((family) => {
-    const familyPresets = presets.filter(({ group }) => group === family);
-    if (familyPresets.length === 0) return catalog.filter((sound) => sound.family === family);
-    return familyPresets.flatMap((preset) => {
-      const result = results.get(preset.id);
-      const values = result
-        ? { ...getPlaybackValues(result.measurements), origin: result.origin }
-        : catalog.find(({ id }) => id === preset.id);
-      return values ? [createEntry(preset, family, values)] : [];
-    });
+  return presets.flatMap((preset) => {
+    const result = results.get(preset.id);
+    const values = result
+      ? { ...getPlaybackValues(result.measurements), origin: result.origin }
+      : catalog.find(({ id }) => id === preset.id);
+    return values && preset.group !== 'wake' ? [createEntry(preset, preset.group, values)] : [];
   });
 }
 

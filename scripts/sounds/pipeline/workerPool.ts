@@ -1,7 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 
-export type TaskOutcome<Result> =
-  { status: 'completed'; result: Result; cpuSec: number } | { status: 'failed'; message: string };
+type TaskOutcome<Result> =
+  { status: 'completed'; result: Result } | { status: 'failed'; message: string };
 
 function sendTask<Result>(worker: ChildProcess, task: object): Promise<TaskOutcome<Result>> {
   return new Promise((resolve, reject) => {
@@ -37,16 +37,13 @@ export async function runTasks<Task extends object, Result>(
   await Promise.all(Array.from({ length: Math.min(jobCount, tasks.length) }, drainQueue));
 }
 
-export function serveTasks<Task, Result>(handleTask: (task: Task) => Promise<Result>): void {
-  const runTask = async (task: Task): Promise<TaskOutcome<Result>> => {
-    const startUsage = process.cpuUsage();
+export function serveTasks<Task, Result>(handleTask: (task: Task) => Result): void {
+  const runTask = (task: Task): TaskOutcome<Result> => {
     try {
-      const result = await handleTask(task);
-      const { user, system } = process.cpuUsage(startUsage);
-      return { status: 'completed', result, cpuSec: (user + system) / 1e6 };
+      return { status: 'completed', result: handleTask(task) };
     } catch (error) {
       return { status: 'failed', message: error instanceof Error ? error.message : String(error) };
     }
   };
-  process.on('message', async (task) => process.send?.(await runTask(task as Task)));
+  process.on('message', (task) => process.send?.(runTask(task as Task)));
 }
