@@ -43,7 +43,11 @@ test('a refund during the trial leaves the rest of the trial', () => {
     null,
     FIRST_OPEN_AT + DAY_MS,
   );
-  expect(refunded).toEqual({ ...trial, lastCheckedAt: FIRST_OPEN_AT + DAY_MS });
+  expect(refunded).toEqual({
+    ...trial,
+    productId: 'yearly',
+    lastCheckedAt: FIRST_OPEN_AT + DAY_MS,
+  });
 });
 
 test.each([
@@ -81,5 +85,15 @@ describe('mergeCachedEntitlement', () => {
     const checked = applySubscription(trial, null, FIRST_OPEN_AT);
     const cached = createSubscribed(TRIAL_ENDS_AT);
     expect(mergeCachedEntitlement(checked, cached, FIRST_OPEN_AT).productId).toBeNull();
+  });
+});
+
+test('a subscription that the store no longer reports is expired, and its product is remembered', () => {
+  const now = FIRST_OPEN_AT + 30 * DAY_MS;
+  const subscription = { productId: 'yearly', periodEndsAt: now + DAY_MS };
+  const subscribed = applySubscription(createTrialEntitlement(FIRST_OPEN_AT), subscription, now);
+  expect(applySubscription(subscribed, null, now)).toMatchObject({
+    status: 'expired',
+    productId: 'yearly',
   });
 });

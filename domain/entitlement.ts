@@ -3,16 +3,18 @@ import * as v from 'valibot';
 import { clamp } from '@/utils/math';
 import { DAY_MS } from '@/utils/time';
 
-export const TRIAL_DAYS = 7;
+const TRIAL_DAYS = 7;
 
 const timestampSchema = v.pipe(v.number(), v.finite());
 
-/** Times are epoch milliseconds. `productId` and `periodEndsAt` are null without a subscription. */
+/** Times are epoch milliseconds. */
 export const entitlementSchema = v.object({
   /** The status when the record was last updated; `getEntitlementStatus` gives the current one. */
   status: v.picklist(['trial', 'active', 'expired']),
   trialEndsAt: timestampSchema,
+  /** The last subscription, kept after it lapses, when Google Play stops reporting it. */
   productId: v.nullable(v.string()),
+  /** Null while the store reports no subscription. */
   periodEndsAt: v.nullable(timestampSchema),
   /** The last reply from the store, or null before the first. */
   lastCheckedAt: v.nullable(timestampSchema),
@@ -63,7 +65,7 @@ export function applySubscription(
   return updateStatus(
     {
       ...entitlement,
-      productId: subscription?.productId ?? null,
+      productId: subscription?.productId ?? entitlement.productId,
       periodEndsAt: subscription?.periodEndsAt ?? null,
       lastCheckedAt: now,
     },
