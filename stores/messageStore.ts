@@ -3,13 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Message {
   text: string;
   tone: 'info' | 'error';
+  /** Set if the message reports an element of the playback store's `failedSoundIds`. */
+  failedSoundId?: string;
 }
 
 export interface MessageState {
-  /** Oldest first. The first one is on screen. */
+  /** Oldest first. */
   messages: Message[];
   showInfo(text: string): void;
-  showError(text: string): void;
+  showError(text: string, failedSoundId?: string): void;
   dismiss(message: Message): void;
 }
 
@@ -27,7 +29,7 @@ export function createMessageStore(): MessageStore {
     return {
       messages: [],
       showInfo: (text) => showMessage({ text, tone: 'info' }),
-      showError: (text) => showMessage({ text, tone: 'error' }),
+      showError: (text, failedSoundId) => showMessage({ text, tone: 'error', failedSoundId }),
       dismiss: (message) => set({ messages: get().messages.filter((other) => other !== message) }),
     };
   });

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { spacing, type IconName } from '@/theme';
 
 interface LegalPageProps {
@@ -22,11 +23,13 @@ interface LegalPageProps {
 export function LegalPage({ documentName, icon, children }: LegalPageProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const closeRoute = useCloseRoute();
   const { title, summary, sections } = t(`legal.${documentName}`, { returnObjects: true });
 
   return (
     <Screen
+      standalone
       title={title}
       leading={
         <IconButton
@@ -40,7 +43,7 @@ export function LegalPage({ documentName, icon, children }: LegalPageProps): Rea
     >
       <View style={[styles.content, { paddingBottom: insets.bottom }]}>
         <GlassCard style={styles.summary}>
-          <IconTile icon={icon} />
+          {!hasLargeText && <IconTile icon={icon} />}
           <AppText variant="bodyStrong" style={styles.summaryText}>
             {summary}
           </AppText>

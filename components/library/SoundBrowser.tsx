@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
 import { SOUNDS } from '@/data/soundCatalog';
 import type { SoundFilter } from '@/domain/soundSearch';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useLayout } from '@/hooks/useLayout';
 import { sizes } from '@/theme';
 
 import { FilterGrid } from './FilterGrid';
@@ -24,23 +26,30 @@ export const SoundBrowser = memo(function SoundBrowser({
   hasTwoPanes = false,
 }: SoundBrowserProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompactHeight } = useLayout();
+  const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SoundFilter>('all');
   // A keystroke appears in the field before the list renders its results.
   const listQuery = useDeferredValue(query.trim());
   const FilterPicker = hasTwoPanes ? FilterGrid : FilterStrip;
+  // Above the keyboard, the strip would leave no room for results. An active filter stays visible.
+  const isCramped = !hasTwoPanes && (isCompactHeight || hasLargeText);
+  const areFiltersHidden = isCramped && listQuery !== '' && filter === 'all';
 
   return (
     <View style={[styles.fill, hasTwoPanes && styles.row]}>
       <View style={hasTwoPanes && styles.filterPane}>
         <SearchField
           label={t('library.searchLabel')}
-          placeholder={t('library.searchPlaceholder', { count: SOUNDS.length })}
+          placeholder={
+            hasLargeText ? undefined : t('library.searchPlaceholder', { count: SOUNDS.length })
+          }
           value={query}
           onChangeText={setQuery}
           style={[styles.search, !hasTwoPanes && styles.fullWidthSearch]}
         />
-        <FilterPicker value={filter} onChange={setFilter} />
+        {!areFiltersHidden && <FilterPicker value={filter} onChange={setFilter} />}
       </View>
       <View style={styles.fill}>
         <SoundList

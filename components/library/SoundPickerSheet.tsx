@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/ui/Sheet';
 import { MAX_LAYER_COUNT } from '@/domain/mix';
 import { useAppContext } from '@/hooks/appContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { SoundBrowser } from './SoundBrowser';
 import type { SoundActions } from './SoundRow';
@@ -18,6 +19,7 @@ interface SoundPickerSheetProps {
 export function SoundPickerSheet({ visible, onClose }: SoundPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { playbackStore } = useAppContext().stores;
+  const hasLargeText = useHasLargeText();
   const preview = usePreview();
   const [rejectionText, setRejectionText] = useState<string | null>(null);
 
@@ -55,7 +57,7 @@ export function SoundPickerSheet({ visible, onClose }: SoundPickerSheetProps): R
     <Sheet
       visible={visible}
       title={t('library.picker.title')}
-      subtitle={t('library.picker.subtitle')}
+      subtitle={hasLargeText ? undefined : t('library.picker.subtitle')}
       message={rejectionText ? { text: rejectionText, tone: 'error' } : null}
       scrollable={false}
       onClose={closePicker}

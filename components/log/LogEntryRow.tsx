@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { GlassCard } from '@/components/ui/GlassCard';
@@ -8,11 +8,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { findSound } from '@/data/soundCatalog';
 import { sumPlayedMinutes } from '@/domain/nights';
 import type { LogEntry } from '@/domain/sessionLog';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors, spacing } from '@/theme';
 
 import { describeLoggedItem, formatPlayedMinutes } from './logText';
-
-const STACKED_FONT_SCALE = 1.3;
 
 interface LogEntryRowProps {
   entry: LogEntry;
@@ -24,7 +23,7 @@ export const LogEntryRow = memo(function LogEntryRow({
   formatClockTime,
 }: LogEntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const { selections, startedAt, endedAt } = entry;
   const isRunning = endedAt === null;
   const iconSound = selections
@@ -56,7 +55,9 @@ export const LogEntryRow = memo(function LogEntryRow({
           <AppText variant="bodyStrong" style={styles.items}>
             {items}
           </AppText>
-          <AppText variant="label">{duration}</AppText>
+          <AppText variant="label" style={styles.duration}>
+            {duration}
+          </AppText>
         </View>
         <View style={!isStacked && [styles.line, styles.wrappingLine]}>
           <AppText variant="caption" color="textSecondary">
@@ -82,4 +83,5 @@ const styles = StyleSheet.create({
   },
   wrappingLine: { flexWrap: 'wrap' },
   items: { flexShrink: 1 },
+  duration: { flexShrink: 0 },
 });

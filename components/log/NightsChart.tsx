@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GlassCard } from '@/components/ui/GlassCard';
 import type { NightTotal } from '@/domain/nights';
+import { useRowItemStyle } from '@/hooks/useRowItemStyle';
 import { colors, spacing } from '@/theme';
 
 import { formatPlayedMinutes, formatWeekday } from './logText';
@@ -64,8 +65,9 @@ export const NightsChart = memo(function NightsChart({
 });
 
 function Statistic({ label, playedMin }: { label: string; playedMin: number }): ReactElement {
+  const itemStyle = useRowItemStyle(1);
   return (
-    <View accessible style={styles.statistic}>
+    <View accessible style={[styles.statistic, itemStyle]}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -84,10 +86,11 @@ const styles = StyleSheet.create({
   },
   statistics: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  statistic: { flex: 1, gap: spacing.xxs },
+  statistic: { gap: spacing.xxs },
 });

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { InlineNote } from '@/components/ui/InlineNote';
 import { MAX_LAYER_COUNT } from '@/domain/mix';
+import { useRowItemStyle } from '@/hooks/useRowItemStyle';
 import { usePlayback } from '@/hooks/useStores';
 import { getDraftLayers } from '@/stores/playback/playbackState';
 import { spacing } from '@/theme';
@@ -22,6 +23,7 @@ interface DraftEditorProps {
 export function DraftEditor({ onAddLayer, onSave }: DraftEditorProps): ReactElement {
   const { t } = useTranslation();
   const layerCount = usePlayback((state) => getDraftLayers(state).length);
+  const actionStyle = useRowItemStyle(1);
   const isEmpty = layerCount === 0;
   const isFull = layerCount >= MAX_LAYER_COUNT;
 
@@ -46,13 +48,13 @@ export function DraftEditor({ onAddLayer, onSave }: DraftEditorProps): ReactElem
           label={t('mixer.addLayer')}
           disabled={isFull}
           onPress={onAddLayer}
-          style={styles.action}
+          style={actionStyle}
         />
         <Button
           label={t('mixer.saveMix')}
           disabled={isEmpty}
           onPress={onSave}
-          style={styles.action}
+          style={actionStyle}
         />
       </View>
       {isFull && <InlineNote text={t('mixer.fullNote')} style={styles.note} />}
@@ -62,7 +64,6 @@ export function DraftEditor({ onAddLayer, onSave }: DraftEditorProps): ReactElem
 
 const styles = StyleSheet.create({
   emptyCard: { marginBottom: spacing.sm },
-  actions: { flexDirection: 'row', gap: 10, paddingTop: spacing.xs },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, paddingTop: spacing.xs },
   note: { marginTop: spacing.md },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { areLayersEqual, MAX_LAYER_COUNT } from '@/domain/mix';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePlayback } from '@/hooks/useStores';
 import { spacing } from '@/theme';
 
@@ -12,13 +13,14 @@ import { useLoadedMix } from './useLoadedMix';
 /** The layer count, and the name of the mix that is being edited. */
 export function DraftHeader({ layerCount }: { layerCount: number }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const mix = useLoadedMix()?.mix;
   const isEdited = usePlayback(
     ({ selection }) => mix !== undefined && !areLayersEqual(mix.layers, selection.layers),
   );
 
   return (
-    <View style={styles.header}>
+    <View style={hasLargeText ? styles.stackedHeader : styles.header}>
       <AppText role="heading" variant="overline" color="textSecondary" style={styles.title}>
         {t('mixer.layersTitle', { layerCount, maxLayerCount: MAX_LAYER_COUNT })}
       </AppText>
@@ -27,8 +29,7 @@ export function DraftHeader({ layerCount }: { layerCount: number }): ReactElemen
           variant="captionStrong"
           color="accentLight"
           numberOfLines={1}
-          align="right"
-          style={styles.name}
+          style={!hasLargeText && styles.name}
         >
           {mix.name}
         </AppText>
@@ -50,6 +51,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.sm,
   },
+  stackedHeader: { paddingVertical: spacing.sm },
   title: { marginRight: spacing.md },
-  name: { flex: 1 },
+  name: { flex: 1, textAlign: 'right' },
 });

@@ -115,5 +115,9 @@ const styles = StyleSheet.create({
   icon: { marginRight: 10 },
   title: { flex: 1 },
   fader: { flex: 1, marginLeft: -spacing.sm },
-  volume: { minWidth: sizes.touchTarget, fontVariant: ['tabular-nums'] },
+  volume: {
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    fontVariant: ['tabular-nums'],
+  },
 });

@@ -28,7 +28,15 @@ export function NavigationBar({ activeRoute, onSelect }: NavigationBarProps): Re
   const { hasRail } = useLayout();
   const insets = useSafeAreaInsets();
   const containerStyle = hasRail
-    ? [styles.rail, { width: sizes.railWidth + insets.left, paddingLeft: insets.left }]
+    ? [
+        styles.rail,
+        {
+          width: sizes.railWidth + insets.left,
+          paddingLeft: insets.left,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+        },
+      ]
     : [styles.bar, { paddingBottom: insets.bottom }];
 
   return (

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { InlineNote } from '@/components/ui/InlineNote';
 import { getSound } from '@/data/soundCatalog';
+import { useRowItemStyle } from '@/hooks/useRowItemStyle';
 import { usePlayback } from '@/hooks/useStores';
 import { radii, spacing } from '@/theme';
 
@@ -15,12 +16,13 @@ export function PlaybackNotice(): ReactElement | null {
   const session = usePlayback((state) => state.session);
   const failedSoundIds = usePlayback((state) => state.failedSoundIds);
   const play = usePlayback((state) => state.play);
+  const noteStyle = [styles.note, useRowItemStyle(1)];
 
   if (session?.isInterrupted) {
     const text = t(session.wake ? 'player.notices.wakeOnHold' : 'player.notices.interrupted');
     return (
       <GlassCard tone="dark" padding={spacing.xs} style={styles.card}>
-        <InlineNote tone={session.wake ? 'warning' : 'info'} text={text} style={styles.note} />
+        <InlineNote tone={session.wake ? 'warning' : 'info'} text={text} style={noteStyle} />
       </GlassCard>
     );
   }
@@ -32,7 +34,7 @@ export function PlaybackNotice(): ReactElement | null {
       <InlineNote
         tone="error"
         text={t('player.notices.failedSounds', { names })}
-        style={styles.note}
+        style={noteStyle}
       />
       <Button variant="text" label={t('common.retry')} onPress={() => play()} />
     </GlassCard>
@@ -40,6 +42,12 @@ export function PlaybackNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
-  note: { flex: 1, padding: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    borderRadius: radii.field,
+  },
+  note: { padding: spacing.sm },
 });

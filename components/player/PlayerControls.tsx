@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { TimerChip } from '@/components/timer/TimerChip';
 import { Button } from '@/components/ui/Button';
 import { WakeChip } from '@/components/wake/WakeChip';
+import { useRowItemStyle } from '@/hooks/useRowItemStyle';
 import { spacing } from '@/theme';
 
 import { LastNightButton } from './LastNightButton';
 import { MasterVolume } from './MasterVolume';
 import { PlaybackNotice } from './PlaybackNotice';
 import { PlayerCard } from './PlayerCard';
-import { useRowItemStyle } from './useRowItemStyle';
 
 interface PlayerControlsProps {
   onEditTimer: () => void;

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useRowItemStyle } from '@/hooks/useRowItemStyle';
 import { colors, radii, spacing, type IconName } from '@/theme';
-
-import { useRowItemStyle } from './useRowItemStyle';
 
 interface SettingChipProps {
   icon: IconName;

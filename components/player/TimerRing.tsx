@@ -31,8 +31,8 @@ export function TimerRing(): ReactElement {
   const color = isAudible ? colors.accentLight : colors.thumbDimmed;
 
   function renderMinutes(minutes: number): ReactElement {
-    const fontScale = minutes > 60 ? 0.2 : 0.27;
-    return <DurationDisplay minutes={minutes} fontSize={Math.round(size * fontScale)} />;
+    const digitScale = minutes > 60 ? 0.2 : 0.27;
+    return <DurationDisplay minutes={minutes} fontSize={Math.round(size * digitScale)} />;
   }
 
   if (standbyWakeAt !== undefined) {

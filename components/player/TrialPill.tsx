@@ -40,7 +40,11 @@ export function TrialPill(): ReactElement | null {
       style={styles.target}
     >
       <View style={[styles.pill, isEmphasized && styles.emphasized]}>
-        <AppText variant="captionStrong" color={isEmphasized ? 'onWake' : 'text'}>
+        <AppText
+          variant="captionStrong"
+          color={isEmphasized ? 'onWake' : 'text'}
+          maxFontSizeMultiplier={1.4}
+        >
           {label}
         </AppText>
       </View>

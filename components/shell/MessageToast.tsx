@@ -3,23 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/ui/Toast';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useMessages } from '@/hooks/useStores';
 import { spacing } from '@/theme';
 import { SECOND_MS } from '@/utils/time';
 
+import { useVisibleMessage } from './useVisibleMessage';
+
 const INFO_DURATION_MS = 4 * SECOND_MS;
 
-/** Shows the oldest message. An error stays until it is dismissed, since its reader may be asleep. */
 export function MessageToast(): ReactElement | null {
-  const message = useMessages((state) => state.messages[0]);
+  const hasMessages = useMessages((state) => state.messages.length > 0);
+  return hasMessages ? <VisibleToast /> : null;
+}
+
+/** Information times out while it is in view. An error stays, since its reader may be asleep. */
+function VisibleToast(): ReactElement | null {
+  const message = useVisibleMessage();
+  const isForeground = useIsForeground();
   const dismiss = useMessages((state) => state.dismiss);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (message?.tone !== 'info') return;
+    if (message?.tone !== 'info' || !isForeground) return;
     const timeout = setTimeout(() => dismiss(message), INFO_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [dismiss, message]);
+  }, [dismiss, isForeground, message]);
 
   if (!message) return null;
   return (

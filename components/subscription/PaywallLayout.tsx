@@ -13,10 +13,16 @@ import { applyOpacity, colors, radii, sizes, spacing } from '@/theme';
 
 const SCENE_ID = 'ocean';
 const OVERLAY_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
+/** On a phone in landscape, the text scrolls over the whole scene. */
+const DIM_OVERLAY_COLORS = [applyOpacity(colors.background, 0.65), colors.background] as const;
+const STATUS_BAR_SCRIM_COLORS = [colors.background, applyOpacity(colors.background, 0)] as const;
+/** The opaque part of the scrim. The scene starts below it, so that the lighthouse clears a notch. */
+const OPAQUE_SCRIM_FRACTION = 0.55;
 /** How far the artwork fades out behind the first lines of text. */
 const ARTWORK_OVERLAP = 40;
 /** A shorter artwork area clips the bottom of the scene, and keeps its subject. */
 const MIN_SCENE_HEIGHT = 305;
+const CLOSE_BUTTON_CLEARANCE = sizes.touchTarget + spacing.xl;
 
 interface ContentProps {
   pitch: ReactNode;
@@ -40,6 +46,11 @@ export function PaywallLayout({
   return (
     <View style={styles.screen}>
       {renderContent()}
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM_COLORS}
+        locations={[OPAQUE_SCRIM_FRACTION, 1]}
+        style={[styles.statusBarScrim, { height: insets.top }]}
+      />
       <IconButton
         variant="dark"
         icon="close"
@@ -57,6 +68,10 @@ export function PaywallLayout({
 /** The artwork takes the height that the text leaves, so that the two never compete. */
 function ColumnContent({ pitch, panel }: ContentProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const sceneStyle = {
+    top: insets.top * OPAQUE_SCRIM_FRACTION,
+    minHeight: insets.top + MIN_SCENE_HEIGHT,
+  };
 
   return (
     <ScrollView
@@ -64,11 +79,16 @@ function ColumnContent({ pitch, panel }: ContentProps): ReactElement {
       bounces={false}
       contentContainerStyle={[styles.grow, { paddingBottom: insets.bottom + spacing.sm }]}
     >
-      <View style={[styles.artwork, { minHeight: insets.top + spacing.xxxl + ARTWORK_OVERLAP }]}>
-        <View style={[StyleSheet.absoluteFill, { minHeight: insets.top + MIN_SCENE_HEIGHT }]}>
+      <View
+        style={[
+          styles.artwork,
+          { minHeight: insets.top + CLOSE_BUTTON_CLEARANCE + ARTWORK_OVERLAP },
+        ]}
+      >
+        <View style={[StyleSheet.absoluteFill, sceneStyle]}>
           <SceneThumbnail sceneId={SCENE_ID} />
         </View>
-        <LinearGradient colors={OVERLAY_COLORS} locations={[0, 0.7]} style={styles.artworkFade} />
+        <LinearGradient colors={OVERLAY_COLORS} locations={[0, 0.6]} style={styles.artworkFade} />
       </View>
       <View style={styles.column}>
         {pitch}
@@ -82,7 +102,7 @@ function TwoPaneContent({ pitch, panel }: ContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
   const paddingStyle = {
-    paddingTop: insets.top + sizes.touchTarget + spacing.xl,
+    paddingTop: insets.top + CLOSE_BUTTON_CLEARANCE,
     paddingBottom: insets.bottom + (isTablet ? 2 * spacing.xxl : spacing.lg),
     paddingHorizontal: Math.max(insets.left, insets.right) + spacing.xxl,
   };
@@ -91,7 +111,7 @@ function TwoPaneContent({ pitch, panel }: ContentProps): ReactElement {
     <>
       <SceneBackdrop sceneId={SCENE_ID} isAnimated={false} />
       <LinearGradient
-        colors={OVERLAY_COLORS}
+        colors={isTablet ? OVERLAY_COLORS : DIM_OVERLAY_COLORS}
         locations={isTablet ? [0.4, 0.95] : [0, 0.5]}
         style={StyleSheet.absoluteFill}
       />
@@ -131,6 +151,7 @@ function SideCardContent({ pitch, panel }: ContentProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   closeButton: { position: 'absolute' },
   grow: { flexGrow: 1 },
   artwork: {
@@ -154,7 +175,7 @@ const styles = StyleSheet.create({
   sideContent: {
     alignItems: 'flex-end',
     justifyContent: 'center',
-    padding: sizes.touchTarget + spacing.xl,
+    padding: CLOSE_BUTTON_CLEARANCE,
   },
   sideCard: { width: 400, gap: spacing.xl, borderRadius: radii.sheet },
   panelCard: { width: '52%', maxWidth: 400, borderRadius: radii.sheet },

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors, radii, shadows, sizes, spacing, type IconName } from '@/theme';
 
 import { AppText } from './AppText';
@@ -10,8 +11,6 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { InlineNote } from './InlineNote';
 import { ModalFrame, type ModalControlProps } from './ModalFrame';
-
-const STACKED_ACTIONS_FONT_SCALE = 1.3;
 
 export interface DialogProps extends ModalControlProps {
   title: string;
@@ -28,6 +27,7 @@ export interface DialogProps extends ModalControlProps {
   confirmDisabled?: boolean;
   loading?: boolean;
   destructive?: boolean;
+  /** Form fields. The last one stays in view when the keyboard shortens the dialog. */
   children?: ReactNode;
 }
 
@@ -49,14 +49,22 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isStacked = fontScale >= STACKED_ACTIONS_FONT_SCALE;
+  const bodyRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const hasFields = children !== undefined;
+  // Above a keyboard, stacked actions would leave no room for a field.
+  const isStacked = useHasLargeText() && !hasFields;
   const actionStyle = !isStacked && styles.rowAction;
   const boundsStyle = {
     width: width - 2 * sizes.screenPadding,
-    marginVertical: insets.top + spacing.md,
+    marginTop: insets.top + spacing.md,
+    marginBottom: insets.bottom + spacing.md,
   };
+
+  function scrollToLastField(): void {
+    if (hasFields) bodyRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <ModalFrame
@@ -69,6 +77,10 @@ export function Dialog({
     >
       <View style={[styles.panel, boundsStyle]}>
         <ScrollView
+          ref={bodyRef}
+          onLayout={scrollToLastField}
+          onContentSizeChange={scrollToLastField}
+          indicatorStyle="white"
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
@@ -114,15 +126,16 @@ const styles = StyleSheet.create({
   panel: {
     maxWidth: sizes.dialogWidth,
     flexShrink: 1,
+    overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.sheet,
     boxShadow: shadows.floating,
   },
-  body: { gap: spacing.lg, padding: spacing.xl },
+  body: { gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.md },
   text: { gap: spacing.sm },
-  actions: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  actions: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.md },
   actionRow: { flexDirection: 'row' },
   rowAction: { flex: 1 },
 });

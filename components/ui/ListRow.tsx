@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors, spacing, type IconName } from '@/theme';
 
 import { AppPressable } from './AppPressable';
@@ -11,7 +12,7 @@ import { IconTile } from './IconTile';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** The current setting, shown at the trailing edge. */
+  /** The current setting, shown at the trailing edge, or below the title with large text. */
   value?: string;
   icon?: IconName;
   /** Icon color of the form #rrggbb. */
@@ -36,9 +37,17 @@ export function ListRow({
   showChevron = !destructive,
   disabled,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <AppText variant="caption" color="textSecondary" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
-      {icon && <IconTile icon={icon} size={36} tint={destructive ? colors.destructive : tint} />}
+      {icon && !hasLargeText && (
+        <IconTile icon={icon} size={36} tint={destructive ? colors.destructive : tint} />
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={destructive ? 'destructive' : 'text'}>
           {title}
@@ -48,12 +57,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="caption" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!hasLargeText && valueText}
       {trailing}
     </>
   );
@@ -87,5 +93,5 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.glass },
   text: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '40%' },
+  trailingValue: { maxWidth: '40%', textAlign: 'right' },
 });

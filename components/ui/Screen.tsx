@@ -19,6 +19,8 @@ interface ScreenProps {
   padded?: boolean;
   /** Raises the maximum content width to fit two panes. */
   wide?: boolean;
+  /** Has no tab bar or rail beside it. `children` pad themselves by the bottom inset. */
+  standalone?: boolean;
   /** Pinned below the content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -32,6 +34,7 @@ export function Screen({
   scrollable = true,
   padded = true,
   wide = false,
+  standalone = false,
   footer,
   children,
 }: ScreenProps): ReactElement {
@@ -44,9 +47,10 @@ export function Screen({
   const contentStyle = [columnStyle, padded && styles.padded];
   const safeAreaStyle = {
     paddingTop: insets.top + (isCompactHeight ? spacing.sm : spacing.lg),
+    paddingLeft: standalone ? insets.left : 0,
     paddingRight: insets.right,
     // Without a rail, the bottom bar covers the bottom inset.
-    paddingBottom: hasRail ? insets.bottom : 0,
+    paddingBottom: hasRail && !standalone ? insets.bottom : 0,
   };
 
   return (

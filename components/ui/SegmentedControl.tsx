@@ -7,6 +7,9 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** Pills wrap onto more lines, but a tile has a fixed share of its row. */
+const MAX_FONT_SCALES = { pills: 1.6, tiles: 1.3 };
+
 interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -54,7 +57,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="captionStrong"
               color={isSelected ? 'onAccent' : 'textSecondary'}
               align="center"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
             >
               {option.label}
             </AppText>

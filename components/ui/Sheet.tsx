@@ -66,7 +66,10 @@ function SheetPanel({
   const { gesture, translateY } = useSwipeToClose(onClose, !isTablet);
   const placementStyle = isTablet
     ? [styles.centered, { marginVertical: insets.top + spacing.xl }]
-    : { marginTop: insets.top + spacing.md, paddingBottom: Math.max(insets.bottom, spacing.xl) };
+    : {
+        marginTop: insets.top + spacing.md,
+        paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.xl),
+      };
 
   return (
     <Animated.View

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { ModalControlProps } from '@/components/ui/ModalFrame';
 import { Sheet } from '@/components/ui/Sheet';
 import { Toggle } from '@/components/ui/Toggle';
 import { useDraft } from '@/hooks/useDraft';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePreferences, useWake } from '@/hooks/useStores';
+import { spacing } from '@/theme';
 
 import { PermissionDeniedNote } from './PermissionDeniedNote';
 import { WakeEditor } from './WakeEditor';
@@ -20,6 +23,8 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
   const requestBackstopPermission = useWake((state) => state.requestBackstopPermission);
   const saveWake = useWake((state) => state.saveWake);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  // With large text, the notices and the denial together would push Save off a small screen.
+  const areNoticesPinned = !(useHasLargeText() && isPermissionDenied);
   const { draft, editDraft, discardDraft } = useDraft(
     savedWake.enabled ? savedWake : { ...savedWake, style: defaultStyle },
   );
@@ -60,7 +65,7 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
       }
       footer={
         <>
-          <WakeNotices wake={wake} />
+          {areNoticesPinned && <WakeNotices wake={wake} />}
           {isPermissionDenied && <PermissionDeniedNote />}
           <Button label={t('common.save')} onPress={saveDraft} />
         </>
@@ -71,6 +76,15 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
         onChange={editDraft}
         onBackstopChange={(isEnabled) => void changeBackstop(isEnabled)}
       />
+      {!areNoticesPinned && (
+        <View style={styles.notices}>
+          <WakeNotices wake={wake} />
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.md, paddingTop: spacing.md },
+});

@@ -8,8 +8,9 @@ import { Button } from '@/components/ui/Button';
 import type { SessionWake } from '@/domain/session/session';
 import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePlayback } from '@/hooks/useStores';
-import { spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 interface WakingControlsProps {
   wake: SessionWake;
@@ -20,6 +21,7 @@ interface WakingControlsProps {
 export function WakingControls({ wake, onEditWake }: WakingControlsProps): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime } = useClockTimeFormat();
+  const hasLargeText = useHasLargeText();
   const name = usePlayback((state) => getSelectionName(state.selection));
   const phase = usePlayback((state) => state.phase);
   const play = usePlayback((state) => state.play);
@@ -38,7 +40,7 @@ export function WakingControls({ wake, onEditWake }: WakingControlsProps): React
 
   return (
     <View style={styles.controls}>
-      <View style={styles.text}>
+      <View style={[styles.text, hasLargeText && styles.backedText]}>
         <AppText role="heading" variant="heading" align="center">
           {getHeadline()}
         </AppText>
@@ -65,5 +67,7 @@ export function WakingControls({ wake, onEditWake }: WakingControlsProps): React
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm },
   text: { gap: spacing.xxs, marginBottom: spacing.md },
+  // Large text reaches up into the bright part of the scene.
+  backedText: { padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.glassDark },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

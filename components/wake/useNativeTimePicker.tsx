@@ -10,7 +10,7 @@ import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 const REFERENCE_MIDNIGHT = Date.UTC(2000, 0, 1);
 
 interface NativeTimePicker {
-  /** Opens Android's dialog, or shows or hides `inlinePicker` elsewhere. */
+  /** Opens Android's dialog, or shows or hides `inlinePicker` on iOS. */
   togglePicker: () => void;
   inlinePicker: ReactElement | null;
 }
@@ -32,7 +32,7 @@ export function useNativeTimePicker(
   function togglePicker(): void {
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({ ...pickerProps, is24Hour: uses24HourClock });
-    } else {
+    } else if (Platform.OS === 'ios') {
       setIsInlineOpen(!isInlineOpen);
     }
   }

@@ -22,4 +22,16 @@ export const ALL_STATES: ScreenState[] = [
     openOptions: { path: '/missing' },
     enter: (app) => expect(app.getButton('Go to Home')).toBeVisible(),
   },
+  {
+    name: 'error-boundary',
+    expectedProblem: /selection\.layers must not be empty/,
+    async enter(app) {
+      await app.page.evaluate(() =>
+        devControls.stores.playbackStore.setState(({ selection }) => ({
+          selection: { ...selection, layers: [] },
+        })),
+      );
+      await expect(app.getButton('Try again')).toBeVisible();
+    },
+  },
 ];

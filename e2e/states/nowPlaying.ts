@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import catalog from '@/data/sound-catalog.json';
+import { SOUND_FAMILIES } from '@/domain/sound';
+
 import type { AppPage } from '../support/appPage';
 import {
   breakSoundFile,
@@ -13,6 +16,19 @@ import type { ScreenState } from './screenState';
 
 const MINUTES_PER_DAY = 24 * 60;
 
+const SCENE_STATES = SOUND_FAMILIES.map((family): ScreenState => ({
+  name: `now-playing-scene-${family}`,
+  async enter(app) {
+    const sound = catalog.find((candidate) => candidate.family === family);
+    if (!sound) throw new Error(`The catalog has no sound with family=${family}`);
+    await app.page.evaluate(
+      (soundId) => devControls.stores.playbackStore.getState().playSound(soundId),
+      sound.id,
+    );
+    await expect(app.getButton('Pause')).toBeVisible();
+  },
+}));
+
 export const NOW_PLAYING_STATES: ScreenState[] = [
   {
     name: 'now-playing-first-launch',
@@ -20,6 +36,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
     enter: (app) => expect(app.getButton('Play')).toBeInViewport({ ratio: 1 }),
   },
   { name: 'now-playing-sound', enter: startPlayback },
+  ...SCENE_STATES,
   {
     name: 'now-playing-mix',
     isCapturedAtAllSizes: true,

@@ -13,8 +13,9 @@ export function createAudioEventHandler(
 ): (event: AudioEvent) => void {
   const { getState, messageStore, setState } = context;
 
-  function showSoundFailure(soundName: string): void {
-    messageStore.getState().showError(i18n.t('messages.soundFailed', { name: soundName }));
+  function showSoundFailure(soundName: string, failedSoundId?: string): void {
+    const text = i18n.t('messages.soundFailed', { name: soundName });
+    messageStore.getState().showError(text, failedSoundId);
   }
 
   /** A wake whose sound cannot play uses the other audible style for this session. */
@@ -30,7 +31,7 @@ export function createAudioEventHandler(
   function handleLayerFailure(soundId: string): void {
     const failedSoundIds = [...getState().failedSoundIds, soundId];
     setState({ failedSoundIds });
-    showSoundFailure(getSound(soundId).name);
+    showSoundFailure(getSound(soundId).name, soundId);
     if (failedSoundIds.length < getState().selection.layers.length) return;
 
     if (getState().phase !== 'waking') runner.dispatch({ type: 'paused', cause: 'system' }, 'cut');

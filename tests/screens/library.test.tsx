@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SOUNDS } from '@/data/soundCatalog';
+import { setLargeTextWindow } from '@/tests/support/largeText';
 import { advanceApp, renderApp } from '@/tests/support/renderApp';
 import { launchDevice, type TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
@@ -171,5 +172,29 @@ describe('Add to mix', () => {
     await fireEvent.press(getButton('Add Heavy Rain to mix'));
 
     expect(getPathname()).toBe('/paywall');
+  });
+});
+
+describe('at 200% text on a small phone', () => {
+  async function renderLargeTextLibrary() {
+    await renderLibrary();
+    await setLargeTextWindow();
+  }
+
+  test('a search hides the filters to make room for its results', async () => {
+    await renderLargeTextLibrary();
+
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'rain');
+
+    expect(screen.queryByRole('radio', { name: 'All' })).not.toBeOnTheScreen();
+  });
+
+  test('an active filter stays visible during a search', async () => {
+    await renderLargeTextLibrary();
+    await fireEvent.press(screen.getByRole('radio', { name: 'Wind' }));
+
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'rain');
+
+    expect(screen.getByRole('radio', { name: 'Wind' })).toBeChecked();
   });
 });

@@ -12,6 +12,7 @@ import {
   skipTo,
   stayLockedUntil,
 } from '../support/bedtimeSteps';
+import { setLargeTextWindow } from '../support/largeText';
 import { advanceApp, relaunchApp, renderApp } from '../support/renderApp';
 import { launchDevice, TestDevice } from '../support/testDevice';
 
@@ -242,17 +243,44 @@ describe('system events', () => {
 });
 
 describe('a sound that fails to load', () => {
-  test('is named, and plays after "Try again"', async () => {
-    const { device } = await renderApp();
-    device.nativeAudio.remainingLoadFailures.set(RAIN, 2);
+  async function renderFailedPlayback() {
+    const app = await renderApp();
+    app.device.nativeAudio.remainingLoadFailures.set(RAIN, 2);
+    await pressAndSettle(app.device, 'Play');
+    return app;
+  }
 
-    await pressAndSettle(device, 'Play');
+  test('is named, and plays after "Try again"', async () => {
+    const { device } = await renderFailedPlayback();
     expect(screen.getByRole('alert', { name: 'Couldn’t play Steady Rain.' })).toBeOnTheScreen();
     expect(getButton('Play')).toBeOnTheScreen();
 
     await pressAndSettle(device, 'Try again');
     expect(device.getVolumes()[RAIN]).toBeGreaterThan(0);
     expect(screen.queryByText('Couldn’t play Steady Rain.')).not.toBeOnTheScreen();
+  });
+
+  test('is not repeated in a toast on Now Playing', async () => {
+    await renderFailedPlayback();
+
+    expect(screen.getAllByRole('alert')).toHaveLength(1);
+  });
+
+  test('is reported in a toast on another tab', async () => {
+    await renderFailedPlayback();
+
+    await fireEvent.press(screen.getByRole('tab', { name: 'Log' }));
+
+    expect(screen.getByRole('alert', { name: /^Steady Rain couldn’t be/ })).toBeOnTheScreen();
+  });
+
+  test('leaves no toast behind after a successful retry', async () => {
+    const { device } = await renderFailedPlayback();
+
+    await pressAndSettle(device, 'Try again');
+    await fireEvent.press(screen.getByRole('tab', { name: 'Log' }));
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('leaves the other layers of a mix playing', async () => {
@@ -273,4 +301,70 @@ describe('a sound that fails to load', () => {
     expect(getButton('Pause')).toBeOnTheScreen();
     expect(Object.keys(device.getVolumes())).toEqual([RAIN]);
   });
+});
+
+describe('an info toast', () => {
+  const TEXT = 'Mix saved';
+  const PAST_TIMEOUT_MS = 5 * SECOND_MS;
+
+  async function showInfoAndWait(device: TestDevice) {
+    await act(async () => device.stores.messageStore.getState().showInfo(TEXT));
+    await advanceApp(device, PAST_TIMEOUT_MS);
+  }
+
+  test('times out while it is in view', async () => {
+    const { device } = await renderApp();
+
+    await showInfoAndWait(device);
+
+    expect(screen.queryByText(TEXT)).not.toBeOnTheScreen();
+  });
+
+  test('does not time out in the background', async () => {
+    const { device } = await renderApp();
+    await act(() => device.lock());
+
+    await act(async () => device.stores.messageStore.getState().showInfo(TEXT));
+    // The locked TestDevice freezes timers, but iOS runs them during background audio.
+    await act(async () => jest.advanceTimersByTime(PAST_TIMEOUT_MS));
+    await act(() => device.unlock());
+
+    expect(screen.getByText(TEXT)).toBeOnTheScreen();
+  });
+
+  test('waits until the Night Screen is closed', async () => {
+    const { device } = await renderApp();
+    await pressAndSettle(device, 'Night screen');
+
+    await showInfoAndWait(device);
+    expect(device.messageTexts).toEqual([TEXT]);
+    expect(screen.queryByText(TEXT)).not.toBeOnTheScreen();
+
+    await fireEvent.press(screen.getByText('Tap anywhere to return'));
+    expect(screen.getByText(TEXT)).toBeOnTheScreen();
+  });
+});
+
+test('the error boundary replaces a screen that throws, and "Try again" restores it', async () => {
+  const { device } = await renderApp();
+  const { playbackStore } = device.stores;
+  const { selection } = playbackStore.getState();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  await act(async () => playbackStore.setState({ selection: { ...selection, layers: [] } }));
+  consoleError.mockRestore();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await act(async () => playbackStore.setState({ selection }));
+  await pressAndSettle(device, 'Try again');
+  expect(getButton('Play')).toBeOnTheScreen();
+});
+
+test('at 200% text, each setting chip takes a full row', async () => {
+  await renderApp();
+
+  await setLargeTextWindow();
+
+  expect(getButton(/^Sleep timer/)).toHaveStyle({ width: '100%' });
+  expect(getButton(/^Gentle wake/)).toHaveStyle({ width: '100%' });
 });

@@ -5,6 +5,7 @@ import { FAKE_REFUSAL_MESSAGE, type FakeBillingMode } from '@/dev/billing.fake';
 import { SOUND_FAMILIES } from '@/domain/sound';
 import { DEFAULT_WAKE } from '@/domain/wake';
 import { i18n } from '@/i18n';
+import { BillingError } from '@/services/billing/billing';
 import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
 import { launchDevice, TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
@@ -274,5 +275,45 @@ describe('a trial that ends during the night', () => {
 
     expect(device.playback.session).toBeNull();
     expect(device.getVolumes()).toEqual({});
+  });
+});
+
+test('an unknown status says that playback is still allowed', async () => {
+  const device = await launchDevice();
+  device.clock.move(TRIAL_MS);
+  device.billing.setMode('offline');
+  device.secureStorage.setReadsFailing(true);
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
+  await relaunchApp(device, { initialUrl: '/paywall' });
+  consoleWarn.mockRestore();
+
+  expect(screen.getByText(/couldn’t be checked yet. You can keep playing/)).toBeOnTheScreen();
+});
+
+describe('a store that refuses to list products', () => {
+  function renderRefusedCatalog(storeMessage?: string) {
+    const device = new TestDevice();
+    jest
+      .spyOn(device.billing, 'getProducts')
+      .mockRejectedValueOnce(new BillingError('refused', storeMessage));
+    return renderApp({ device, initialUrl: '/paywall' });
+  }
+
+  test.each([
+    ['Not sold in your region.', 'Not sold in your region.'],
+    [undefined, 'The subscription isn’t available from the store right now.'],
+  ])('with the message %p shows %p', async (storeMessage, expectedText) => {
+    await renderRefusedCatalog(storeMessage);
+
+    expect(screen.getByRole('alert', { name: expectedText })).toBeOnTheScreen();
+  });
+
+  test('is asked again by "Try again"', async () => {
+    const { device } = await renderRefusedCatalog();
+
+    await pressButton(device, 'Try again');
+
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
   });
 });
