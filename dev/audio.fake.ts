@@ -71,7 +71,10 @@ export class FakeNativeAudio implements NativeAudio, FakeAudioSystem {
 
   /** The layers report first, which is the harder order. */
   removeHeadphones(): void {
-    this.players.reverse().forEach((player) => player.setShouldPlay(false));
+    for (const player of this.players.reverse()) {
+      player.setShouldPlay(false);
+      if (this.platform !== 'unpatched') player.resumesAfterCall = false;
+    }
   }
 
   beginCall(): void {
@@ -87,7 +90,7 @@ export class FakeNativeAudio implements NativeAudio, FakeAudioSystem {
     for (const player of this.players) {
       if (shouldResume && player.resumesAfterCall) player.play();
       player.resumesAfterCall = false;
-      if (this.platform === 'ios') player.emitStatus();
+      if (this.platform === 'ios' || this.focusOwner === 'app') player.emitStatus();
     }
   }
 

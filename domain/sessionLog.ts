@@ -17,7 +17,7 @@ export interface LogEntry {
   endReason: EndReason | null;
 }
 
-/** The last sign of life of an open session. */
+/** The last stored progress of an open session. */
 export interface Heartbeat {
   sessionId: string;
   at: number;

@@ -13,14 +13,18 @@ const SOUNDS = [
   createSound('Brahms’ Lullaby', 'lullabies'),
 ];
 
-function search(query: string, filter: SoundFilter = 'all', favoriteSoundIds: string[] = []) {
+function findSoundNames(
+  query: string,
+  filter: SoundFilter = 'all',
+  favoriteSoundIds: string[] = [],
+) {
   const getFamilyName = (family: SoundFamily) => (family === 'household' ? 'Home' : family);
   const groups = searchSounds(SOUNDS, { query, filter, favoriteSoundIds, getFamilyName });
   return groups.map(({ id, sounds }) => [id, sounds.map(({ name }) => name)]);
 }
 
 test('an empty query lists every sound in family order', () => {
-  expect(search('')).toEqual([
+  expect(findSoundNames('')).toEqual([
     ['rain', ['Steady Rain', 'Café Window']],
     ['household', ['Box Fan']],
     ['lullabies', ['Brahms’ Lullaby']],
@@ -33,47 +37,49 @@ test.each([
   ['word order', 'fan box'],
   ['accents in the query', 'bóx fän'],
 ])('the search ignores %s', (_difference, query) => {
-  expect(search(query)).toEqual([['household', ['Box Fan']]]);
+  expect(findSoundNames(query)).toEqual([['household', ['Box Fan']]]);
 });
 
 test('the search ignores accents in a name', () => {
-  expect(search('cafe')).toEqual([['rain', ['Café Window']]]);
+  expect(findSoundNames('cafe')).toEqual([['rain', ['Café Window']]]);
 });
 
 test.each(["brahms' lullaby", 'brahms’ lullaby', 'brahms‘ lullaby', 'brahms lullaby'])(
   'the query %s matches a name with a typographic apostrophe',
   (query) => {
-    expect(search(query)).toEqual([['lullabies', ['Brahms’ Lullaby']]]);
+    expect(findSoundNames(query)).toEqual([['lullabies', ['Brahms’ Lullaby']]]);
   },
 );
 
 test('the search matches the displayed family name', () => {
-  expect(search('home')).toEqual([['household', ['Box Fan']]]);
+  expect(findSoundNames('home')).toEqual([['household', ['Box Fan']]]);
 });
 
 test('a sound must match every word', () => {
-  expect(search('steady fan')).toEqual([]);
+  expect(findSoundNames('steady fan')).toEqual([]);
 });
 
 test('regular expression syntax in the query is plain text', () => {
-  expect(search('(b*')).toEqual([]);
+  expect(findSoundNames('(b*')).toEqual([]);
 });
 
 test('a family filter limits the results to that family', () => {
-  expect(search('a', 'household')).toEqual([['household', ['Box Fan']]]);
+  expect(findSoundNames('a', 'household')).toEqual([['household', ['Box Fan']]]);
 });
 
 test('favorites come first and also stay in their family', () => {
-  const groups = search('', 'all', ['Box Fan']);
+  const groups = findSoundNames('', 'all', ['Box Fan']);
 
   expect(groups[0]).toEqual(['favorites', ['Box Fan']]);
   expect(groups).toContainEqual(['household', ['Box Fan']]);
 });
 
 test('search results list a favorite once', () => {
-  expect(search('fan', 'all', ['Box Fan'])).toEqual([['household', ['Box Fan']]]);
+  expect(findSoundNames('fan', 'all', ['Box Fan'])).toEqual([['household', ['Box Fan']]]);
 });
 
 test('the favorites filter skips an id that is not in the catalog', () => {
-  expect(search('', 'favorites', ['Removed', 'Box Fan'])).toEqual([['favorites', ['Box Fan']]]);
+  expect(findSoundNames('', 'favorites', ['Removed', 'Box Fan'])).toEqual([
+    ['favorites', ['Box Fan']],
+  ]);
 });

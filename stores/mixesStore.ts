@@ -44,7 +44,7 @@ export function createMixesStore(
   const enqueue = createTaskQueue();
 
   return createStore<MixesState>((set, get) => {
-    async function load(): Promise<void> {
+    async function loadMixes(): Promise<void> {
       if (get().isLoaded) return;
       const records = await attemptRead(messageStore, database.mixes.readAll());
       if (records) set({ mixes: sortNewestFirst([...records.values()]), isLoaded: true });
@@ -52,7 +52,7 @@ export function createMixesStore(
 
     const saveMix: MixesState['saveMix'] = async ({ id, name, layers }) => {
       if (layers.length === 0) throw new RangeError('layers must have at least 1 element');
-      await load();
+      await loadMixes();
       if (!get().isLoaded) return { status: 'rejected', error: 'storage' };
 
       const otherMixes = get().mixes.filter((mix) => mix.id !== id);
@@ -81,7 +81,7 @@ export function createMixesStore(
       set({ mixes: get().mixes.filter((mix) => mix.id !== id) });
     }
 
-    async function clear(): Promise<boolean> {
+    async function clearMixes(): Promise<boolean> {
       const isCleared = await attemptWrite(messageStore, database.mixes.clear());
       if (isCleared) set({ mixes: [], isLoaded: true });
       return isCleared;
@@ -90,10 +90,10 @@ export function createMixesStore(
     return {
       mixes: [],
       isLoaded: false,
-      load: () => enqueue(load),
+      load: () => enqueue(loadMixes),
       saveMix: (input) => enqueue(() => saveMix(input)),
       deleteMix: (id) => enqueue(() => deleteMix(id)),
-      clear: () => enqueue(clear),
+      clear: () => enqueue(clearMixes),
     };
   });
 }

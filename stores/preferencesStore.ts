@@ -28,7 +28,7 @@ export function createPreferencesStore(
   const unsavedValues = new Map<string, unknown>();
 
   return createStore<PreferencesState>((set, get) => {
-    async function load(): Promise<void> {
+    async function loadValues(): Promise<void> {
       const storedValues = await attemptRead(messageStore, database.preferences.readAll());
       if (!storedValues || get().isLoaded) return;
       set({ ...Object.fromEntries([...storedValues, ...unsavedValues]), isLoaded: true });
@@ -44,7 +44,7 @@ export function createPreferencesStore(
       isLoaded: false,
 
       async sync() {
-        if (!get().isLoaded) await load();
+        if (!get().isLoaded) await loadValues();
         if (!get().isLoaded) return;
         await Promise.all([...unsavedValues].map(([name, value]) => writeValue(name, value)));
       },

@@ -47,7 +47,7 @@ export function createSessionLogStore(
       if (entry.endedAt !== null) await heartbeats.remove([entry.id]);
     }
 
-    async function load(): Promise<void> {
+    async function loadEntries(): Promise<void> {
       const records = await attemptRead(
         messageStore,
         Promise.all([sessions.readAll(), heartbeats.readAll()]),
@@ -71,7 +71,7 @@ export function createSessionLogStore(
       isLoaded: false,
 
       async refresh() {
-        if (!get().isLoaded) await load();
+        if (!get().isLoaded) await loadEntries();
         const { entries } = get();
         const now = clock.now();
         const expiredIds = entries

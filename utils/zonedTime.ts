@@ -4,28 +4,20 @@ import { DAY_MS, SECOND_MS } from './time';
 
 /** Returns the wall time that clocks in `timeZone` show at `instant`, to the second. */
 export function convertToWallTime(instant: number, timeZone: string): number {
-  const parts = new Intl.DateTimeFormat('en-US', {
+  // Hermes on iOS has an unreliable `formatToParts`, and may apply the user's own hour cycle.
+  const text = new Intl.DateTimeFormat('en-US', {
     timeZone,
-    hour12: false,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
     hour: 'numeric',
     minute: 'numeric',
     second: 'numeric',
-  }).formatToParts(instant);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
-
-  return Date.UTC(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    // `hour12: false` formats midnight as 24.
-    getPart('hour') % 24,
-    getPart('minute'),
-    getPart('second'),
-  );
+  }).format(instant);
+  const [month = NaN, day, year = NaN, hour = NaN, minute, second] =
+    text.match(/\d+/g)?.map(Number) ?? [];
+  const hourOfDay = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
+  return Date.UTC(year, month - 1, day, hourOfDay, minute, second);
 }
 
 function getUtcOffsetMs(instant: number, timeZone: string): number {

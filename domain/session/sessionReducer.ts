@@ -11,9 +11,9 @@ import {
   type Session,
   type SessionWake,
 } from './session';
+import { closeIfAbandoned, closeIfFadedOut, closeIfStale } from './sessionClosing';
 import { advanceSession } from './sessionTime';
 
-const ABANDONED_AFTER_MS = 30 * MINUTE_MS;
 const SNOOZE_MS = 5 * MINUTE_MS;
 
 export interface WakePlan {
@@ -23,6 +23,8 @@ export interface WakePlan {
 
 export type SessionAction =
   | { type: 'ticked' }
+  /** Precedes the user's `played`, and ends a session that belongs to an earlier night. */
+  | { type: 'playRequested' }
   | { type: 'played' }
   | { type: 'paused'; cause: PauseCause }
   | { type: 'interrupted' }
@@ -92,19 +94,6 @@ function applySystemResume(session: Session, now: number): Session {
   return session.pauseCause ? applyPlay(session, now) : session;
 }
 
-function closeIfAbandoned(session: Session, now: number): Session {
-  const { lastAudibleAt, pauseCause, wake } = session;
-  const isWakePending = wake !== null && now < wake.occurrence.wakeAt;
-  const isAbandoned =
-    getPhase(session, now) === 'paused' &&
-    !isWakePending &&
-    now - lastAudibleAt >= ABANDONED_AFTER_MS;
-  if (!isAbandoned) return session;
-
-  const reason = pauseCause === 'user' && !wake ? 'user' : 'interrupted';
-  return { ...session, end: { at: lastAudibleAt, reason } };
-}
-
 function applyTimerChange(session: Session, timer: TimerSetting, now: number): Session {
   return {
     ...session,
@@ -135,6 +124,8 @@ function applyEvent(session: Session, event: SessionEvent): Session {
   switch (event.type) {
     case 'ticked':
       return session;
+    case 'playRequested':
+      return closeIfStale(session, now);
     case 'played':
       return applyPlay(session, now);
     case 'paused':
@@ -155,12 +146,6 @@ function applyEvent(session: Session, event: SessionEvent): Session {
     case 'wakeChanged':
       return applyWakeChange(session, event.wakePlan, now);
   }
-}
-
-function closeIfFadedOut(session: Session): Session {
-  return !session.end && getPhase(session, session.updatedAt) === 'ended'
-    ? { ...session, end: { at: session.lastAudibleAt, reason: 'timer' } }
-    : session;
 }
 
 /** The result does not depend on how many `ticked` events came before `event`. */

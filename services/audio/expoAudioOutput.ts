@@ -97,7 +97,7 @@ export function createExpoAudioOutput(options: ExpoAudioOutputOptions): AudioOut
     reconcilePlayers();
   }
 
-  function apply(nextTarget: AudioTarget, transition: AudioTransition): void {
+  function applyTarget(nextTarget: AudioTarget, transition: AudioTransition): void {
     target = nextTarget;
     if (target.control) applyControl(target.control);
 
@@ -130,7 +130,7 @@ export function createExpoAudioOutput(options: ExpoAudioOutputOptions): AudioOut
         // Plain `doNotMix` would let a paused podcast resume when the timer ends.
         interruptionMode: 'doNotMixPersistent',
       }),
-    apply,
+    apply: applyTarget,
     subscribe: (listener) => void listeners.push(listener),
   };
 }

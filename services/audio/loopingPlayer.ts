@@ -2,6 +2,9 @@ import type { AudioPlayerOptions, AudioStatus } from 'expo-audio';
 
 import type { NativeAudio, NativePlayer } from './nativeAudio';
 
+/** After playing this far, a replacement has recovered, and may itself be replaced once. */
+const RECOVERY_POSITION_SEC = 5;
+
 export type PlayerEvent = 'ticked' | 'paused' | 'interrupted' | 'resumed' | 'failed';
 
 interface LoopingPlayerOptions {
@@ -19,6 +22,7 @@ export class LoopingPlayer {
   /** `starting` lasts from `play()` until a status event confirms it. */
   state: 'starting' | 'playing' | 'paused' | 'interrupted' | 'released' = 'paused';
   nativePlayer: NativePlayer | null = null;
+  isLoaded = false;
 
   private readonly options: LoopingPlayerOptions;
   private subscription: { remove(): void } | null = null;
@@ -88,6 +92,7 @@ export class LoopingPlayer {
   private releaseNativePlayer(): void {
     const player = this.nativePlayer;
     this.nativePlayer = null;
+    this.isLoaded = false;
     this.subscription?.remove();
     this.subscription = null;
     if (!player) return;
@@ -121,6 +126,8 @@ export class LoopingPlayer {
     // An iOS media services reset sets the volume to 1, and only the patch marks its first event.
     if (this.volume < 1) player.volume = this.volume;
 
+    this.isLoaded ||= status.isLoaded;
+    if (status.currentTime >= RECOVERY_POSITION_SEC) this.hasFailedBefore = false;
     if (status.playing) this.handlePlayingStatus(player);
     else if (this.isPausedStatus(player, status)) this.handlePausedStatus(status);
   }

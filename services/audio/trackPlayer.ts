@@ -49,7 +49,7 @@ export class TrackPlayer {
 
   stepRamp(): void {
     // A fade-in waits for a slow load, which would otherwise start at full volume.
-    const isWaitingForLoad = this.player.state === 'starting' && this.endVolume > this.startVolume;
+    const isWaitingForLoad = !this.player.isLoaded && this.endVolume > this.startVolume;
     if (!this.isRamping || isWaitingForLoad) return;
     this.rampStep += 1;
     this.player.setVolume(this.computeVolume());

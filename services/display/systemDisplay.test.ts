@@ -1,5 +1,5 @@
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createSystemDisplay } from './systemDisplay';
 
@@ -18,6 +18,17 @@ test('on iOS, a restore that follows a dim at once sets the original brightness 
   const display = createSystemDisplay();
   await Promise.all([display.dim(), display.restoreBrightness()]);
   expect(jest.mocked(setBrightnessAsync).mock.calls).toEqual([[0.02], [0.6]]);
+});
+
+test('on iOS, the brightness returns as soon as the app turns inactive', async () => {
+  const display = createSystemDisplay();
+  await display.dim();
+  const [, handleChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  handleChange('inactive');
+  await new Promise(setImmediate);
+
+  expect(setBrightnessAsync).toHaveBeenLastCalledWith(0.6);
 });
 
 test('on Android, a restore returns the window to the system brightness', async () => {

@@ -4,7 +4,7 @@ import {
   setBrightnessAsync,
 } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createTaskQueue } from '@/utils/taskQueue';
 
@@ -17,7 +17,7 @@ export function createSystemDisplay(): Display {
   const enqueue = createTaskQueue();
   let originalBrightness: number | null = null;
 
-  async function dim(): Promise<void> {
+  async function dimDisplay(): Promise<void> {
     originalBrightness ??= await getBrightnessAsync();
     await setBrightnessAsync(Math.min(originalBrightness, DIM_BRIGHTNESS));
   }
@@ -30,8 +30,16 @@ export function createSystemDisplay(): Display {
     originalBrightness = null;
   }
 
+  // iOS ignores a change made in the background, so the brightness returns one step earlier.
+  AppState.addEventListener('change', (state) => {
+    if (Platform.OS !== 'ios' || originalBrightness === null || state === 'background') return;
+    const brightness =
+      state === 'active' ? Math.min(originalBrightness, DIM_BRIGHTNESS) : originalBrightness;
+    enqueue(() => setBrightnessAsync(brightness)).catch(console.warn);
+  });
+
   return {
-    dim: () => enqueue(dim),
+    dim: () => enqueue(dimDisplay),
     restoreBrightness: () => enqueue(restoreBrightness),
     setKeepAwake: (isEnabled) =>
       enqueue(() =>

@@ -90,7 +90,7 @@ export function createDatabase({ storage, onInvalidRecords }: DatabaseOptions): 
       return records;
     }
 
-    async function clear(keptIds: string[]): Promise<void> {
+    async function clearRecords(keptIds: string[]): Promise<void> {
       const keys = [
         ...(await findKeys(prefix)),
         ...(await findKeys(`${BACKUP_KEY_PREFIX}${name}/`)),
@@ -102,7 +102,7 @@ export function createDatabase({ storage, onInvalidRecords }: DatabaseOptions): 
       readAll: () => enqueue(readAll),
       write: (id, value) => enqueue(() => storage.setItem(prefix + id, encodeRecord(value))),
       remove: (ids) => enqueue(() => removeKeys(ids.map((id) => prefix + id))),
-      clear: (keptIds = []) => enqueue(() => clear(keptIds)),
+      clear: (keptIds = []) => enqueue(() => clearRecords(keptIds)),
     };
   }
 

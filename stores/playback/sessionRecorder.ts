@@ -53,7 +53,7 @@ export function createSessionRecorder(
         if (previous) saveLastSelection(session, previous);
         itemStartPlayedMs = session.playedMs;
       } else if (previous?.refId === null) {
-        // The unsaved mix lives on in `selection`, possibly under its new name.
+        // `selection` replaces the unsaved mix, which it may have just named.
         selections = selections.filter((other) => !isSameItem(other, previous));
       }
       currentSelection = selection;

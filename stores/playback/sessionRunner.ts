@@ -73,7 +73,7 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
     lastHeartbeatAt = now;
     recorder.recordProgress(session, getState().selection);
     if (session.end) {
-      wakeStore.getState().handleSessionEnd(session);
+      wakeStore.getState().handleSessionEnd(action.type === 'stopped');
     } else {
       if (appState.isForeground()) recorder.showProgress(session);
       wakeStore.getState().checkTimeZone();

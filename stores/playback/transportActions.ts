@@ -15,6 +15,11 @@ export function createTransportActions(
 ): TransportActions {
   const { getState, messageStore, mixesStore, preferencesStore, setState } = context;
 
+  function hasResumableSession(): boolean {
+    runner.dispatch({ type: 'playRequested' }, 'follow');
+    return getState().session !== null;
+  }
+
   function startOrResume(): void {
     setState({ isDraftCleared: false, failedSoundIds: [], previewSoundId: null });
     if (getState().session) runner.dispatch({ type: 'played' }, 'ramp');
@@ -27,7 +32,7 @@ export function createTransportActions(
     const selection = removeMissingSounds(requested, messageStore);
     if (!selection) return false;
 
-    if (runner.getCurrentSession()) runner.recordSelection(selection, true);
+    if (hasResumableSession()) runner.recordSelection(selection, true);
     setState({ selection });
     startOrResume();
     return true;
@@ -47,7 +52,7 @@ export function createTransportActions(
   return {
     play() {
       // An open session resumes even if the entitlement has expired since it began.
-      if (runner.getCurrentSession() || authorizePlayback(context)) startOrResume();
+      if (hasResumableSession() || authorizePlayback(context)) startOrResume();
     },
 
     playSound: (soundId) => void playSelection(createSoundSelection(getSound(soundId))),

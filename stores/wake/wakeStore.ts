@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Session } from '@/domain/session/session';
 import type { WakePlan } from '@/domain/session/sessionReducer';
 import {
   computeWindowStart,
@@ -31,7 +30,8 @@ export interface WakeState {
   refresh(): Promise<void>;
   checkTimeZone(): void;
   handleSessionStart(): WakePlan | null;
-  handleSessionEnd(session: Session): void;
+  /** Only the user's Stop dismisses the wake and cancels the backstop. */
+  handleSessionEnd(isStoppedByUser: boolean): void;
 }
 
 export type WakeStore = StoreApi<WakeState>;
@@ -149,14 +149,14 @@ export function createWakeStore(dependencies: WakeDependencies): WakeStore {
         return plan;
       },
 
-      handleSessionEnd({ wake, end }) {
+      handleSessionEnd(isStoppedByUser) {
+        const occurrence = get().sessionPlan?.occurrence;
         isSessionOpen = false;
         set({ sessionPlan: null });
-        if (!wake || !end) return;
-        if (end.reason === 'interrupted') return void syncNotice();
+        if (!occurrence || !isStoppedByUser) return void syncNotice();
 
-        if (isDismissedByStop(wake.occurrence, end.at)) {
-          preferencesStore.getState().update({ dismissedWakeWallTime: wake.occurrence.wallTime });
+        if (isDismissedByStop(occurrence, clock.now())) {
+          preferencesStore.getState().update({ dismissedWakeWallTime: occurrence.wallTime });
         }
         void syncAlarms(undefined);
       },

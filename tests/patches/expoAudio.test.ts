@@ -40,6 +40,16 @@ describe('Android', () => {
     expect(moduleSource).toMatch(/AUDIOFOCUS_GAIN -> \{\s+isFocusLost = false/);
   });
 
+  test('headphones removed during a call cancel the resume', () => {
+    expect(readSource(`${ANDROID_DIRECTORY}/BaseAudioPlayer.kt`)).toMatch(
+      /AUDIO_BECOMING_NOISY\) \{\s+isPaused = false/,
+    );
+  });
+
+  test('regained focus emits a status', () => {
+    expect(moduleSource).toContain('players.values.forEach { it.sendStatusUpdate() }');
+  });
+
   test('a focus request sets the flag from its result', () => {
     expect(moduleSource).toContain(
       'isFocusLost = result != AudioManager.AUDIOFOCUS_REQUEST_GRANTED',
@@ -68,6 +78,18 @@ describe('iOS', () => {
 
   test('a lost route is not an interruption', () => {
     expect(moduleSource).toContain('let isInterrupted = !isRouteDisconnection(userInfo)');
+  });
+
+  test('a lost route leaves the audio session active', () => {
+    expect(moduleSource).toContain('setPrefersInterruptionOnRouteDisconnect(false)');
+  });
+
+  test('a player that the system stopped before the notification resumes', () => {
+    expect(moduleSource).toMatch(/isPlayRequested == true \{\s+interruptedPlayers\.insert/);
+  });
+
+  test('headphones removed during a call cancel the resume', () => {
+    expect(moduleSource).toMatch(/case \.oldDeviceUnavailable:[^}]+interruptedPlayers\.removeAll/);
   });
 
   test('a pause is reported after a delay', () => {

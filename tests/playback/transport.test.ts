@@ -204,6 +204,15 @@ describe('failures', () => {
     expect(device.messageTexts).toEqual([]);
   });
 
+  test('two failures of each player minutes apart do not end the night', async () => {
+    const device = await startLockedNight({ mix: STORM_FAN });
+    for (let index = 0; index < 2; index += 1) {
+      device.nativeAudio.players.forEach((player) => player.fail());
+      await device.advance(2 * MINUTE_MS);
+    }
+    expect(device.getVolumes()).toEqual(matchStormFanVolumes());
+  });
+
   test('a player that fails twice is named, and the other layers continue', async () => {
     const device = await launchDevice();
     device.nativeAudio.remainingLoadFailures.set('box-fan', 2);

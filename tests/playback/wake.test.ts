@@ -325,6 +325,52 @@ test('on iOS the wake survives a call that ends without resume', async () => {
   expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
 });
 
+describe('a session left open all day', () => {
+  test.each(['none', 'birdsong'] as const)(
+    'with an unstopped %s wake gives way to a session with the next wake',
+    async (style) => {
+      const device = await startLockedNight({
+        timer: SHORT_TIMER,
+        wake: { style, backstopEnabled: true },
+      });
+      await device.advanceTo('22:30', HOUR_MS);
+      device.playback.playSound('box-fan');
+      await device.flush();
+
+      const nextWakeAt = device.getNextInstant('06:45');
+      expect(device.playback.session?.wake?.occurrence.wakeAt).toBe(nextWakeAt);
+      expect(device.alarmScheduler.getScheduledTimes()).toEqual([nextWakeAt]);
+    },
+  );
+
+  test("in standby after a morning nap does not take over the night's log entry", async () => {
+    const device = await startLockedNight({
+      now: Date.parse('2027-01-09T10:00-05:00'),
+      timer: SHORT_TIMER,
+      wake: {},
+    });
+    await device.advanceTo('22:30', HOUR_MS);
+    device.playback.play();
+    expect(device.log.entries).toMatchObject([
+      { endReason: null },
+      { endReason: 'timer', playedSec: 17 * 60 },
+    ]);
+  });
+});
+
+test.each(['android', 'ios'] as const)(
+  'on %s, headphones removed during a call leave silence, then the wake',
+  async (platform) => {
+    const device = await startLockedNight({ platform, wake: {} });
+    device.nativeAudio.beginCall();
+    await device.flush();
+    device.nativeAudio.removeHeadphones();
+    device.nativeAudio.endCall({ shouldResume: true });
+    expect(await getVolumesAt(device, '23:05')).toEqual({});
+    expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
+  },
+);
+
 describe('Stop with a wake pending', () => {
   test('keeping the wake leaves silence, then the wake', async () => {
     const device = await startNight({ wake: {} });

@@ -10,7 +10,7 @@ import { sweepFilter } from './sweptFilter';
 const LENGTH = 16 * 1024;
 const SHIFT = 5 * 1024;
 
-function rotate(loop: Float32Array): Float32Array {
+function rotateSamples(loop: Float32Array): Float32Array {
   return loop.map((_, index) => loop[(index + SHIFT) % loop.length]!);
 }
 
@@ -29,8 +29,8 @@ const PROCESSORS: Record<string, (loop: Float32Array) => Float32Array> = {
 // A processor that commutes with rotation treats the loop boundary like any other position.
 test.each(Object.entries(PROCESSORS))('%s commutes with rotation', (_, processLoop) => {
   const loop = createWhiteNoise(LENGTH, new Random('input'));
-  const expected = rotate(processLoop(loop));
-  const errors = processLoop(rotate(loop)).map((sample, index) =>
+  const expected = rotateSamples(processLoop(loop));
+  const errors = processLoop(rotateSamples(loop)).map((sample, index) =>
     Math.abs(sample - expected[index]!),
   );
   expect(Math.max(...errors)).toBeLessThan(1e-4);
