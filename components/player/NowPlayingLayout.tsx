@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { useLayout } from '@/hooks/useLayout';
 import { applyOpacity, colors, sizes, spacing } from '@/theme';
+
+/** Where the ring starts on a tall phone, so that it ends above the subject of every scene. */
+const RING_TOP_FRACTION = 0.145;
+const HEADER_HEIGHT = spacing.sm + sizes.touchTarget;
 
 interface NowPlayingLayoutProps {
   /** Opposite the app's name. */
@@ -19,6 +23,8 @@ export function NowPlayingLayout({ badge, ring, controls }: NowPlayingLayoutProp
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { hasRail, isCompactHeight, isLandscape, isTablet } = useLayout();
+  const { height } = useWindowDimensions();
+  const ringOffset = Math.max(spacing.sm, height * RING_TOP_FRACTION - insets.top - HEADER_HEIGHT);
   const safeAreaStyle = {
     marginTop: insets.top,
     marginRight: insets.right,
@@ -46,7 +52,7 @@ export function NowPlayingLayout({ badge, ring, controls }: NowPlayingLayoutProp
         <View
           style={[
             styles.stage,
-            !isCompactHeight && styles.raisedStage,
+            !isCompactHeight && !isTablet && [styles.raisedStage, { paddingTop: ringOffset }],
             isTablet && styles.tabletStage,
             isLandscape && isTablet && styles.landscapeStage,
           ]}
@@ -90,7 +96,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1 },
   landscapeBody: { flexDirection: 'row', gap: spacing.lg },
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.md },
-  raisedStage: { paddingBottom: 56 },
+  raisedStage: { justifyContent: 'flex-start' },
   tabletStage: { paddingBottom: 160 },
   landscapeStage: { paddingLeft: '8%' },
   // The height of the player's controls, so that the ring stays in place when the wake begins.
