@@ -24,21 +24,23 @@ export function DraftHeader({ layerCount }: { layerCount: number }): ReactElemen
       <AppText role="heading" variant="overline" color="textSecondary" style={styles.title}>
         {t('mixer.layersTitle', { layerCount, maxLayerCount: MAX_LAYER_COUNT })}
       </AppText>
-      {mix && (
-        <AppText
-          variant="captionStrong"
-          color="accentLight"
-          numberOfLines={1}
-          style={!hasLargeText && styles.name}
-        >
-          {mix.name}
-        </AppText>
-      )}
-      {isEdited && (
-        <AppText variant="caption" color="textSecondary">
-          {t('mixer.edited')}
-        </AppText>
-      )}
+      <View style={[styles.nameRow, !hasLargeText && styles.trailingNameRow]}>
+        {mix && (
+          <AppText
+            variant="captionStrong"
+            color="accentLight"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {mix.name}
+          </AppText>
+        )}
+        {isEdited && (
+          <AppText variant="caption" color="textSecondary">
+            {t('mixer.edited')}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -48,10 +50,11 @@ const styles = StyleSheet.create({
     minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingTop: spacing.sm,
   },
   stackedHeader: { paddingVertical: spacing.sm },
-  title: { marginRight: spacing.md },
-  name: { flex: 1, textAlign: 'right' },
+  title: { marginRight: spacing.lg },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  trailingNameRow: { flex: 1, justifyContent: 'flex-end' },
+  name: { flexShrink: 1 },
 });
