@@ -1,5 +1,6 @@
 import { act, cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 
 import { AppContext } from '@/hooks/appContext';
@@ -19,6 +20,7 @@ interface RenderAppOptions {
   device?: TestDevice;
   initialUrl?: string;
   window?: keyof typeof WINDOWS;
+  onCommit?: () => void;
 }
 
 /** Launches the app, and renders its real routes on its real stores. */
@@ -30,7 +32,11 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const context = { dependencies: { ...device }, stores: device.stores };
   const { getPathname } = await renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppContext value={context}>{children}</AppContext>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={() => options.onCommit?.()}>
+        <AppContext value={context}>{children}</AppContext>
+      </Profiler>
+    ),
   });
   await act(() => device.flush());
   return { device, getPathname };
