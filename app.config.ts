@@ -69,6 +69,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   web: { favicon: './assets/images/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-router',
     [

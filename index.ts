@@ -6,15 +6,17 @@ import { createNotificationWakeNotice } from '@/services/alarm/notificationWakeN
 import { createSystemAlarmScheduler } from '@/services/alarm/systemAlarmScheduler';
 import { systemAppState } from '@/services/appState/systemAppState';
 import { createStoreBilling } from '@/services/billing/storeBilling';
-import { systemClock } from '@/services/clock/systemClock';
+import { createSystemClock } from '@/services/clock/systemClock';
 import { createSystemDisplay } from '@/services/display/systemDisplay';
 import { expoSecureStorage } from '@/services/storage/expoSecureStorage';
+
+const clock = createSystemClock();
 
 registerApp({
   alarmScheduler: createSystemAlarmScheduler(),
   appState: systemAppState,
-  billing: createStoreBilling(systemClock),
-  clock: systemClock,
+  billing: createStoreBilling(clock),
+  clock,
   display: createSystemDisplay(),
   nativeAudio: { createAudioPlayer, setAudioModeAsync },
   secureStorage: expoSecureStorage,

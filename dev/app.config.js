@@ -1,8 +1,8 @@
 const { getConfig } = require('expo/config');
 
-const { name, slug, version, scheme, userInterfaceStyle, backgroundColor } = getConfig(
-  `${__dirname}/..`,
-).exp;
+const { exp: rootConfig } = getConfig(`${__dirname}/..`);
+const { name, slug, version, scheme, userInterfaceStyle, backgroundColor, experiments } =
+  rootConfig;
 
 module.exports = {
   name,
@@ -11,6 +11,7 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   platforms: ['android', 'ios', 'web'],
   web: { favicon: '../assets/images/favicon.png' },
 };

@@ -3,10 +3,11 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { registerApp } from '@/bootstrap/registerApp';
 import { systemAppState } from '@/services/appState/systemAppState';
-import { systemClock } from '@/services/clock/systemClock';
+import { createSystemClock } from '@/services/clock/systemClock';
 
 import { createFakeAlarmScheduler, createFakeWakeNotice } from './alarm.fake';
 import { createFakeBilling } from './billing.fake';
@@ -20,7 +21,7 @@ const {
   billingMode = 'trial',
   clockOffsetMs = 0,
 } = globalThis.devLaunchOptions ?? {};
-const clock = createMovableClock(systemClock);
+const clock = createMovableClock(createSystemClock());
 const controls = {
   clock,
   alarmScheduler: createFakeAlarmScheduler(),
@@ -29,6 +30,9 @@ const controls = {
 clock.move(clockOffsetMs);
 controls.alarmScheduler.setMode(alarmMode);
 controls.billing.setMode(billingMode);
+
+// As on a phone, where this is the default, inactive tabs leave the view hierarchy.
+enableScreens();
 
 registerApp(
   {

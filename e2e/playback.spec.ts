@@ -32,6 +32,19 @@ test('Play starts the rain file, which continues past its end', async ({ app }) 
   await expect(app.getButton('Pause')).toBeVisible();
 });
 
+test('the scene moves only while sound plays', async ({ app }) => {
+  const getTransform = () =>
+    app.page.getByTestId('scene-motion').evaluate((layer) => getComputedStyle(layer).transform);
+  await app.open();
+  const restingTransform = await getTransform();
+  await app.page.waitForTimeout(300);
+  expect(await getTransform()).toBe(restingTransform);
+
+  await app.getButton('Play').click();
+
+  await expect.poll(getTransform).not.toBe(restingTransform);
+});
+
 test('the timer lowers the volume, then ends playback', async ({ app }) => {
   await app.open();
   await startPlayback(app);

@@ -4,9 +4,13 @@ import type { ReactElement } from 'react';
 
 import { NavigationBar } from '@/components/navigation/NavigationBar';
 import { useLayout } from '@/hooks/useLayout';
+import { usePrefetchedRoutes } from '@/hooks/usePrefetchedRoutes';
+
+const OTHER_TABS = ['/library', '/mixer', '/log', '/settings'];
 
 export default function TabsLayout(): ReactElement {
   const { hasRail } = useLayout();
+  usePrefetchedRoutes(OTHER_TABS);
 
   return (
     <Tabs

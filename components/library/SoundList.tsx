@@ -100,7 +100,7 @@ export const SoundList = memo(function SoundList({
       }
       initialNumToRender={8}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       maintainVisibleContentPosition={isSearching ? undefined : SCROLL_ANCHOR}
       automaticallyAdjustKeyboardInsets
       indicatorStyle="white"

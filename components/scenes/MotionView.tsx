@@ -1,12 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import Animated, { css, type CSSKeyframesRule } from 'react-native-reanimated';
 
 import type { SceneMotion } from './scene';
 
@@ -19,6 +12,25 @@ interface MotionViewProps {
   children: ReactNode;
 }
 
+function createKeyframes(motion: SceneMotion, pointsPerUnit: number): CSSKeyframesRule {
+  const { translateX = 0, translateY = 0, rotationDeg = 0, scale = 1, opacity = 1 } = motion;
+  return css.keyframes({
+    from: {
+      opacity: 1,
+      transform: [{ translateX: 0 }, { translateY: 0 }, { rotate: '0deg' }, { scale: 1 }],
+    },
+    to: {
+      opacity,
+      transform: [
+        { translateX: translateX * pointsPerUnit },
+        { translateY: translateY * pointsPerUnit },
+        { rotate: `${rotationDeg}deg` },
+        { scale },
+      ],
+    },
+  });
+}
+
 /** Applies `motion` to a view on the UI thread, so that the SVG inside is not drawn again. */
 export function MotionView({
   motion,
@@ -27,36 +39,26 @@ export function MotionView({
   isAnimated,
   children,
 }: MotionViewProps): ReactElement {
-  const { repeat, periodMs } = motion;
-  const { translateX = 0, translateY = 0, rotationDeg = 0, scale = 1, opacity = 1 } = motion;
-  const cycleCount = useSharedValue(0);
-
-  useEffect(() => {
-    if (!isAnimated) {
-      return undefined;
-    }
-    // One cycle from the current value, so that the motion resumes where it paused.
-    const timing = { duration: periodMs, easing: Easing.linear };
-    cycleCount.set(withRepeat(withTiming(cycleCount.get() + 1, timing), -1));
-    return () => cancelAnimation(cycleCount);
-  }, [cycleCount, isAnimated, periodMs]);
-
-  const animatedStyle = useAnimatedStyle(() => {
-    const phase = cycleCount.get() % 1;
-    const progress = repeat === 'loop' ? phase : (1 - Math.cos(2 * Math.PI * phase)) / 2;
-    return {
-      opacity: 1 + (opacity - 1) * progress,
-      transform: [
-        { translateX: translateX * pointsPerUnit * progress },
-        { translateY: translateY * pointsPerUnit * progress },
-        { rotate: `${(rotationDeg * progress).toFixed(3)}deg` },
-        { scale: 1 + (scale - 1) * progress },
-      ],
-    };
-  });
+  const animationName = useMemo(
+    () => createKeyframes(motion, pointsPerUnit),
+    [motion, pointsPerUnit],
+  );
+  const isLoop = motion.repeat === 'loop';
 
   return (
-    <Animated.View testID="scene-motion" style={[{ position: 'absolute' }, frame, animatedStyle]}>
+    <Animated.View
+      testID="scene-motion"
+      style={{
+        position: 'absolute',
+        ...frame,
+        animationName,
+        animationDuration: isLoop ? motion.periodMs : motion.periodMs / 2,
+        animationDirection: isLoop ? 'normal' : 'alternate',
+        animationTimingFunction: isLoop ? 'linear' : 'ease-in-out',
+        animationIterationCount: 'infinite',
+        animationPlayState: isAnimated ? 'running' : 'paused',
+      }}
+    >
       {children}
     </Animated.View>
   );
