@@ -2,6 +2,7 @@ import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FadeIn } from '@/components/ui/FadeIn';
 import { SearchField } from '@/components/ui/SearchField';
 import { SOUNDS } from '@/data/soundCatalog';
 import type { SoundFilter } from '@/domain/soundSearch';
@@ -51,7 +52,7 @@ export const SoundBrowser = memo(function SoundBrowser({
         />
         {!areFiltersHidden && <FilterPicker value={filter} onChange={setFilter} />}
       </View>
-      <View style={styles.fill}>
+      <FadeIn key={filter} style={styles.fill}>
         <SoundList
           query={listQuery}
           filter={filter}
@@ -59,7 +60,7 @@ export const SoundBrowser = memo(function SoundBrowser({
           onQueryChange={setQuery}
           onFilterChange={setFilter}
         />
-      </View>
+      </FadeIn>
     </View>
   );
 });

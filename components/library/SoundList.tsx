@@ -86,7 +86,7 @@ export const SoundList = memo(function SoundList({
   return (
     <FlatList
       // A new list starts at the top, where the scroll anchor would keep an old row in view.
-      key={`${filter}/${isSearching}`}
+      key={String(isSearching)}
       ref={listRef}
       data={items}
       renderItem={renderItem}

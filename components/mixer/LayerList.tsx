@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { useShallow } from 'zustand/react/shallow';
 
+import { FadeIn } from '@/components/ui/FadeIn';
 import { usePlayback } from '@/hooks/useStores';
 import { getDraftLayers } from '@/stores/playback/playbackState';
 
@@ -14,7 +15,11 @@ const DRAG_AREA = { left: 0, width: HANDLE_WIDTH };
 const DRAG_ACTIVATION_DISTANCE = 2;
 
 function renderLayer({ item, drag, isActive }: RenderItemParams<string>): ReactElement {
-  return <LayerRow soundId={item} isDragging={isActive} onDragStart={drag} />;
+  return (
+    <FadeIn>
+      <LayerRow soundId={item} isDragging={isActive} onDragStart={drag} />
+    </FadeIn>
+  );
 }
 
 export function LayerList(): ReactElement {

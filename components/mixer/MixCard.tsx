@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArtworkCard } from '@/components/library/ArtworkCard';
 import { AppText } from '@/components/ui/AppText';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { findSound } from '@/data/soundCatalog';
@@ -40,7 +41,7 @@ export const MixCard = memo(function MixCard({ mix, onOpenMenu }: MixCardProps):
   const caption = isPlaying ? t('mixer.card.playing', { layers }) : layers;
 
   return (
-    <View style={styles.container}>
+    <FadeIn style={styles.container}>
       <ArtworkCard
         aria-label={t(isPlaying ? 'mixer.card.pause' : 'mixer.card.play', { name })}
         accessibilityHint={caption}
@@ -73,7 +74,7 @@ export const MixCard = memo(function MixCard({ mix, onOpenMenu }: MixCardProps):
           style={styles.options}
         />
       )}
-    </View>
+    </FadeIn>
   );
 });
 

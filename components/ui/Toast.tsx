@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 
-import { colors, motion, radii, shadows, sizes, spacing } from '@/theme';
+import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
+import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TONE_ICONS, type Tone } from './tones';
@@ -22,22 +22,15 @@ export function Toast({ message, tone = 'info', onDismiss }: ToastProps): ReactE
   const { t } = useTranslation();
   useAnnouncement(message);
   return (
-    <Animated.View style={[styles.toast, animations.fadeIn]}>
+    <FadeIn style={styles.toast}>
       <Icon {...TONE_ICONS[tone]} size={20} />
       <AppText role="alert" aria-live="polite" variant="label" style={styles.message}>
         {message}
       </AppText>
       <IconButton icon="close" iconSize={18} label={t('common.dismiss')} onPress={onDismiss} />
-    </Animated.View>
+    </FadeIn>
   );
 }
-
-const animations = css.create({
-  fadeIn: {
-    animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
-    animationDuration: motion.fastMs,
-  },
-});
 
 const styles = StyleSheet.create({
   toast: {
