@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -23,11 +23,19 @@ const CLOCK_STEPS_MS = {
 };
 const ALARM_MODES: FakeAlarmMode[] = ['accept', 'deny', 'unsupported', 'error'];
 
+function readStatus({ alarmScheduler, billing, clock }: DevControls): {
+  alarmMode: string;
+  billingMode: string;
+  now: number;
+} {
+  return { alarmMode: alarmScheduler.getMode(), billingMode: billing.getMode(), now: clock.now() };
+}
+
 export function DevPanel({ controls }: { controls: DevControls }): ReactElement {
   const { alarmScheduler, billing, clock } = controls;
   const { stores } = useAppContext();
   const [isOpen, setIsOpen] = useState(false);
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const [status, setStatus] = useState(() => readStatus(controls));
 
   useEffect(() => {
     globalThis.devControls = {
@@ -37,13 +45,18 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactElement 
     };
   }, [controls, stores]);
 
+  function openPanel(): void {
+    setStatus(readStatus(controls));
+    setIsOpen(true);
+  }
+
   function renderButton(label: string, applyChange: () => void, isSelected = false): ReactElement {
     function handlePress(): void {
       applyChange();
       // A phone would apply the change on its next return to the foreground.
       void stores.entitlementStore.getState().refresh();
       void stores.wakeStore.getState().refresh();
-      renderAgain();
+      setStatus(readStatus(controls));
     }
     return (
       <Button
@@ -58,15 +71,10 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactElement 
   return (
     <SafeAreaProvider style={styles.overlay}>
       <View testID="dev-panel-button" style={styles.openButton}>
-        <IconButton
-          icon="wrench"
-          iconSize={14}
-          label="Developer panel"
-          onPress={() => setIsOpen(true)}
-        />
+        <IconButton icon="wrench" iconSize={14} label="Developer panel" onPress={openPanel} />
       </View>
       <Sheet title="Developer panel" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <SectionHeader title={`Clock: ${new Date(clock.now()).toLocaleString()}`} />
+        <SectionHeader title={`Clock: ${new Date(status.now).toLocaleString()}`} />
         <View style={styles.buttons}>
           {Object.entries(CLOCK_STEPS_MS).map(([label, stepMs]) =>
             renderButton(label, () => clock.move(stepMs)),
@@ -75,17 +83,13 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactElement 
         <SectionHeader title="Billing" />
         <View style={styles.buttons}>
           {FAKE_BILLING_MODES.map((mode) =>
-            renderButton(mode, () => billing.setMode(mode), mode === billing.getMode()),
+            renderButton(mode, () => billing.setMode(mode), mode === status.billingMode),
           )}
         </View>
         <SectionHeader title="System alarm" />
         <View style={styles.buttons}>
           {ALARM_MODES.map((mode) =>
-            renderButton(
-              mode,
-              () => alarmScheduler.setMode(mode),
-              mode === alarmScheduler.getMode(),
-            ),
+            renderButton(mode, () => alarmScheduler.setMode(mode), mode === status.alarmMode),
           )}
         </View>
         <SectionHeader title="Data" />
