@@ -69,7 +69,7 @@ test.describe('a sound whose file fails to load', () => {
     await breakSoundFile(app, 'steady-rain');
 
     await app.getButton('Play').click();
-    await expect(app.page.getByText('Couldn’t play Steady Rain.')).toBeVisible();
+    await expect(app.getText('Couldn’t play Steady Rain.')).toBeVisible();
     await expect(app.getButton('Play')).toBeVisible();
 
     await app.page.unrouteAll();

@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback } from 'react';
 
 const PREFETCH_INTERVAL_MS = 500;
 
@@ -7,10 +7,13 @@ const PREFETCH_INTERVAL_MS = 500;
 export function usePrefetchedRoutes(routes: readonly string[]): void {
   const router = useRouter();
 
-  useEffect(() => {
-    const timeouts = routes.map((route, index) =>
-      setTimeout(() => router.prefetch(route), (index + 1) * PREFETCH_INTERVAL_MS),
-    );
-    return () => timeouts.forEach(clearTimeout);
-  }, [router, routes]);
+  // Under another screen of the stack, a prefetch would target the stack instead of the tabs.
+  useFocusEffect(
+    useCallback(() => {
+      const timeouts = routes.map((route, index) =>
+        setTimeout(() => router.prefetch(route), (index + 1) * PREFETCH_INTERVAL_MS),
+      );
+      return () => timeouts.forEach(clearTimeout);
+    }, [router, routes]),
+  );
 }

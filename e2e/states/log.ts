@@ -7,7 +7,7 @@ const MORNING = '2027-01-10T08:15:00-05:00';
 
 async function showSampleLog(app: AppPage) {
   await app.addSampleData();
-  await expect(app.page.getByText('Storm fan')).toBeVisible();
+  await expect(app.getText('Storm fan')).toBeVisible();
 }
 
 /** Adds the two nights that the sample data leaves out. */
@@ -46,7 +46,7 @@ export const LOG_STATES: ScreenState[] = [
     name: 'log-empty',
     isCapturedAtAllSizes: true,
     openOptions: { path: '/log' },
-    enter: (app) => expect(app.page.getByText('No nights logged yet')).toBeVisible(),
+    enter: (app) => expect(app.getText('No nights logged yet')).toBeVisible(),
   },
   {
     name: 'log-full-week',
@@ -63,7 +63,7 @@ export const LOG_STATES: ScreenState[] = [
       await app.addSampleData();
       await app.getButton('Play').click();
       await app.selectTab('Log');
-      await expect(app.page.getByText('In progress')).toBeVisible();
+      await expect(app.getText('In progress')).toBeVisible();
     },
   },
   {
@@ -72,7 +72,7 @@ export const LOG_STATES: ScreenState[] = [
     async enter(app) {
       await showSampleLog(app);
       await app.getButton('Clear log').click();
-      await expect(app.page.getByText('Clear the log?')).toBeVisible();
+      await expect(app.getText('Clear the log?')).toBeVisible();
     },
   },
   {

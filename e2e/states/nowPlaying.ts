@@ -64,7 +64,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
     async enter(app) {
       await saveTimer(app, '30 min');
       await saveWake(app);
-      await expect(app.page.getByText('Starts when you press Play')).toBeVisible();
+      await expect(app.getText('Starts when you press Play')).toBeVisible();
     },
   },
   {
@@ -74,7 +74,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
       await startPlayback(app);
       await app.moveClock(25);
       await app.getButton('Pause').click();
-      await expect(app.page.getByText('Paused')).toBeVisible();
+      await expect(app.getText('Paused')).toBeVisible();
     },
   },
   {
@@ -82,7 +82,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
     async enter(app) {
       await playWithWake(app);
       await interruptSession(app);
-      await expect(app.page.getByText(/on hold until sound resumes/)).toBeVisible();
+      await expect(app.getText(/on hold until sound resumes/)).toBeVisible();
     },
   },
   {
@@ -100,7 +100,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
       await saveTimer(app, '30 min');
       await playWithWake(app);
       await app.moveClock(90);
-      await expect(app.page.getByText('Silent until 6:40 AM')).toBeVisible();
+      await expect(app.getText('Silent until 6:40 AM')).toBeVisible();
     },
   },
   {
@@ -109,7 +109,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
     async enter(app) {
       await playWithWake(app);
       await app.moveClock(7 * 60 + 50);
-      await expect(app.page.getByText('Birdsong is rising')).toBeVisible();
+      await expect(app.getText('Birdsong is rising')).toBeVisible();
     },
   },
   {
@@ -118,7 +118,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
     async enter(app) {
       await breakSoundFile(app, 'steady-rain');
       await app.getButton('Play').click();
-      await expect(app.page.getByText('Couldn’t play Steady Rain.')).toBeVisible();
+      await expect(app.getText('Couldn’t play Steady Rain.')).toBeVisible();
     },
   },
   {
@@ -142,7 +142,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
       await playMix(app, 'Storm fan');
       await app.getButton('Stop').click();
       await app.getButton('Same as last night').click();
-      await expect(app.page.getByText('Mix was deleted — playing saved layers')).toBeVisible();
+      await expect(app.getText('Mix was deleted — playing saved layers')).toBeVisible();
     },
   },
   {
@@ -152,7 +152,7 @@ export const NOW_PLAYING_STATES: ScreenState[] = [
       await playWithWake(app);
       await app.moveClock(3 * 60 + 11);
       await app.getButton('Night screen').click();
-      await expect(app.page.getByText('Tap anywhere to return')).toBeVisible();
+      await expect(app.getText('Tap anywhere to return')).toBeVisible();
     },
   },
 ];

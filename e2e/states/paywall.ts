@@ -10,7 +10,7 @@ const TRIAL_MINUTES = 7 * 24 * 60;
 async function endTrial(app: AppPage) {
   await app.moveClock(TRIAL_MINUTES + 1);
   await app.getButton('Play').click();
-  await expect(app.page.getByText('Your free week has ended')).toBeVisible();
+  await expect(app.getText('Your free week has ended')).toBeVisible();
 }
 
 function setBillingMode(app: AppPage, mode: FakeBillingMode) {
@@ -21,20 +21,20 @@ export const PAYWALL_STATES: ScreenState[] = [
   {
     name: 'paywall-trial',
     openOptions: { path: '/paywall' },
-    enter: (app) => expect(app.page.getByText('7 days left in your free trial')).toBeVisible(),
+    enter: (app) => expect(app.getText('7 days left in your free trial')).toBeVisible(),
   },
   { name: 'paywall-expired', isCapturedAtAllSizes: true, enter: endTrial },
   {
     name: 'paywall-lapsed',
     openOptions: { path: '/paywall', billingMode: 'expired' },
-    enter: (app) => expect(app.page.getByText('Your subscription has ended')).toBeVisible(),
+    enter: (app) => expect(app.getText('Your subscription has ended')).toBeVisible(),
   },
   {
     name: 'paywall-loading',
     async enter(app) {
       await setBillingMode(app, 'slow');
       await endTrial(app);
-      await expect(app.page.getByText('Getting the price from the store…')).toBeVisible();
+      await expect(app.getText('Getting the price from the store…')).toBeVisible();
     },
   },
   {
@@ -52,7 +52,7 @@ export const PAYWALL_STATES: ScreenState[] = [
     async enter(app) {
       await endTrial(app);
       await app.getButton('Subscribe').click();
-      await expect(app.page.getByText('Your payment method was declined.')).toBeVisible();
+      await expect(app.getText('Your payment method was declined.')).toBeVisible();
     },
   },
   {
@@ -61,7 +61,7 @@ export const PAYWALL_STATES: ScreenState[] = [
     async enter(app) {
       await endTrial(app);
       await app.getButton('Subscribe').click();
-      await expect(app.page.getByText('Your purchase is pending.')).toBeVisible();
+      await expect(app.getText('Your purchase is pending.')).toBeVisible();
     },
   },
   {
@@ -69,7 +69,7 @@ export const PAYWALL_STATES: ScreenState[] = [
     async enter(app) {
       await endTrial(app);
       await app.getButton('Restore purchases').click();
-      await expect(app.page.getByText('no active subscription to restore')).toBeVisible();
+      await expect(app.getText('no active subscription to restore')).toBeVisible();
     },
   },
   {
@@ -78,7 +78,7 @@ export const PAYWALL_STATES: ScreenState[] = [
     openOptions: { path: '/paywall' },
     async enter(app) {
       await app.getButton('Subscribe').click();
-      await expect(app.page.getByText('Subscription active')).toBeVisible();
+      await expect(app.getText('Subscription active')).toBeVisible();
     },
   },
 ];

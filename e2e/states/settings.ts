@@ -25,16 +25,14 @@ export const SETTINGS_STATES: ScreenState[] = [
     name: 'settings-trial',
     openOptions: { path: '/settings' },
     enter: (app) =>
-      app.page
-        .getByText('Free trial')
-        .evaluate((element) => element.scrollIntoView({ block: 'center' })),
+      app.getText('Free trial').evaluate((element) => element.scrollIntoView({ block: 'center' })),
   },
   {
     name: 'settings-subscribed',
     openOptions: { path: '/settings', billingMode: 'active' },
     async enter(app) {
-      await expect(app.page.getByText('Subscribed')).toBeVisible();
-      await app.page.getByText(/^Version/).scrollIntoViewIfNeeded();
+      await expect(app.getText('Subscribed')).toBeVisible();
+      await app.getText(/^Version/).scrollIntoViewIfNeeded();
     },
   },
   {
@@ -42,7 +40,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     openOptions: { path: '/settings' },
     async enter(app) {
       await app.getButton('Clear all data').click();
-      await expect(app.page.getByText('Clear all data?')).toBeVisible();
+      await expect(app.getText('Clear all data?')).toBeVisible();
     },
   },
   ...DOCUMENT_STATES,

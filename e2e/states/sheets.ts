@@ -24,7 +24,7 @@ export const SHEET_STATES: ScreenState[] = [
       await saveWake(app);
       await openTimerSheet(app, '1 h');
       await app.getButton('15 minutes longer').click({ clickCount: 2 });
-      await expect(app.page.getByText(/stays on in silence/)).toBeVisible();
+      await expect(app.getText(/stays on in silence/)).toBeVisible();
     },
   },
   {
@@ -32,7 +32,7 @@ export const SHEET_STATES: ScreenState[] = [
     async enter(app) {
       await saveWake(app);
       await openTimerSheet(app, '8 h');
-      await expect(app.page.getByText(/won’t fade out/)).toBeVisible();
+      await expect(app.getText(/won’t fade out/)).toBeVisible();
     },
   },
   { name: 'wake-off', enter: openWakeSheet },
@@ -67,7 +67,7 @@ export const SHEET_STATES: ScreenState[] = [
       await saveTimer(app, '1 h');
       await openWakeSheet(app);
       await app.page.getByRole('radio', { name: 'None' }).click();
-      await expect(app.page.getByText(/Nothing will wake you/)).toBeVisible();
+      await expect(app.getText(/Nothing will wake you/)).toBeVisible();
     },
   },
 ];

@@ -49,6 +49,11 @@ export class AppPage {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Ignores the tabs that are mounted but not shown. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
   async selectTab(name: string) {
     await this.page.getByRole('tab', { name }).click();
   }
@@ -78,6 +83,10 @@ export class AppPage {
   private async waitUntilReady() {
     await this.page.waitForFunction(() => globalThis.devControls, null, { timeout: 200_000 });
     await this.page.addStyleTag({ content: '[data-testid="dev-panel-button"] { display: none }' });
+    // Prefetching tabs stalls animations, so a moving sheet would look stable enough to click.
+    if (await this.page.getByRole('tablist').isVisible()) {
+      await this.page.getByLabel(/^Default timer/).waitFor({ state: 'attached' });
+    }
   }
 }
 

@@ -32,6 +32,24 @@ describe('format version 1', () => {
     ]);
   });
 
+  test('opens with its entitlement, offline', async () => {
+    const device = createDeviceWithVersion1();
+    const data = {
+      status: 'active',
+      trialEndsAt: 1799000000000,
+      productId: 'duskwell.yearly',
+      periodEndsAt: 1830000000000,
+      lastCheckedAt: 1799400000000,
+    };
+    await device.secureStorage.setItem(
+      'duskwell.entitlement',
+      JSON.stringify({ version: 1, data }),
+    );
+    device.billing.setMode('offline');
+    await device.launch();
+    expect(device.stores.entitlementStore.getState().entitlement).toEqual(data);
+  });
+
   test('opens with every preference', async () => {
     const device = await createDeviceWithVersion1().launch();
     const storedPreferences = Object.entries(version1)
