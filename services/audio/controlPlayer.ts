@@ -55,7 +55,8 @@ export class ControlPlayer {
     if (target.state === 'interrupted' && this.player.state === 'starting')
       this.player.markRefused();
     if (target.state === 'paused') this.player.pause();
-    if (target.state === 'playing' && !this.player.isRunning) this.start();
+    // An unconfirmed `play()` may have been refused, so it is repeated.
+    if (target.state === 'playing' && this.player.state !== 'playing') this.start();
   }
 
   release(): void {

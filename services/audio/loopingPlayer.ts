@@ -35,7 +35,7 @@ export class LoopingPlayer {
     this.createNativePlayer();
   }
 
-  get isRunning(): boolean {
+  private get isRunning(): boolean {
     return this.state === 'starting' || this.state === 'playing';
   }
 
@@ -46,7 +46,6 @@ export class LoopingPlayer {
   }
 
   play(): void {
-    if (this.isRunning) return;
     this.state = 'starting';
     this.nativePlayer?.play();
   }

@@ -309,6 +309,17 @@ test('a wake saved after a preview took audio focus back sounds', async () => {
   expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
 });
 
+test('Play restarts a control player whose last start was refused moments before', async () => {
+  const device = await startNight({ wake: {} });
+  device.nativeAudio.beginCall();
+  await device.flush();
+  device.playback.pause();
+  device.nativeAudio.endCall({ shouldResume: false });
+  device.playback.play();
+  await device.lock();
+  expect(await getVolumesAt(device, '06:45')).toEqual({ ...STEADY_RAIN, ...FULL_BIRDSONG });
+});
+
 test('a snooze does not cover the wake time after the clock is set back', async () => {
   const device = await startLockedNight({ wake: {} });
   await device.advanceTo('06:46', STEP_MS);
