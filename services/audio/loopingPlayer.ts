@@ -103,9 +103,7 @@ export class LoopingPlayer {
   private replaceNativePlayer(): void {
     this.releaseNativePlayer();
     this.createNativePlayer();
-    if (!this.isRunning) return;
-    this.state = 'starting';
-    this.nativePlayer?.play();
+    if (this.isRunning) this.play();
   }
 
   private handleFailure(): void {
