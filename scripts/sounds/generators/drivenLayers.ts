@@ -20,7 +20,7 @@ import { type GrainCloud, renderGrainCloud } from './grainCloud';
 import { renderStrikes, type Strikes } from './strikes';
 
 /** Random level fluctuation, with equal depth in each octave of `rateHz`. */
-interface Flutter {
+export interface Flutter {
   rateHz: Range;
   depthDb: number;
 }

@@ -1,3 +1,4 @@
+import type { Range } from '../dsp/range';
 import {
   renderBellCricket,
   renderFieldCricket,
@@ -13,6 +14,17 @@ import {
 } from '../generators/nightCalls';
 import { type NightChorus, renderNightChorus } from '../generators/nightChorus';
 import type { SoundPreset } from './preset';
+
+const WIDE_PAN: Range = [-0.9, 0.9];
+
+/** Ground crickets that never rest, which form a steady band behind the other callers. */
+const GROUND_CRICKET_TRILL = {
+  renderCall: renderGroundCricket,
+  callRateHz: 0.5,
+  drift: 0.1,
+  restFraction: 0,
+  pan: WIDE_PAN,
+};
 
 /** Field crickets close by, and tree crickets beyond them. */
 const SUMMER_NIGHT: NightChorus = {
@@ -39,7 +51,7 @@ const SUMMER_NIGHT: NightChorus = {
       drift: 0.25,
       restFraction: 0.15,
       pitchSpread: 0.07,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
     {
       renderCall: renderSnowyTreeCricket,
@@ -50,7 +62,7 @@ const SUMMER_NIGHT: NightChorus = {
       drift: 0.1,
       restFraction: 0.1,
       pitchSpread: 0.04,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
   ],
 };
@@ -80,7 +92,7 @@ const GARDEN_CRICKETS: NightChorus = {
       drift: 0.2,
       restFraction: 0.3,
       pitchSpread: 0.09,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
   ],
 };
@@ -112,18 +124,9 @@ const TREE_CRICKETS: NightChorus = {
       drift: 0.1,
       restFraction: 0.05,
       pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
-    {
-      renderCall: renderGroundCricket,
-      count: 3,
-      levelDb: -15,
-      callRateHz: 0.5,
-      drift: 0.1,
-      restFraction: 0,
-      pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
-    },
+    { ...GROUND_CRICKET_TRILL, count: 3, levelDb: -15, pitchSpread: 0.06 },
   ],
 };
 
@@ -140,7 +143,7 @@ const DISTANT_CHORUS: NightChorus = {
       drift: 0.16,
       restFraction: 0.15,
       pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
     {
       renderCall: renderFieldCricket,
@@ -150,7 +153,7 @@ const DISTANT_CHORUS: NightChorus = {
       drift: 0.25,
       restFraction: 0.15,
       pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
   ],
   far: [
@@ -162,7 +165,7 @@ const DISTANT_CHORUS: NightChorus = {
       drift: 0.3,
       restFraction: 0.1,
       pitchSpread: 0.1,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
     {
       renderCall: renderItalianTreeCricket,
@@ -172,18 +175,9 @@ const DISTANT_CHORUS: NightChorus = {
       drift: 0.15,
       restFraction: 0.1,
       pitchSpread: 0.09,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
-    {
-      renderCall: renderGroundCricket,
-      count: 5,
-      levelDb: -7,
-      callRateHz: 0.5,
-      drift: 0.1,
-      restFraction: 0,
-      pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
-    },
+    { ...GROUND_CRICKET_TRILL, count: 5, levelDb: -7, pitchSpread: 0.06 },
   ],
 };
 
@@ -222,7 +216,7 @@ const POND_AT_DUSK: NightChorus = {
       drift: 0.12,
       restFraction: 0.3,
       pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
     {
       renderCall: renderPondFrog,
@@ -232,18 +226,9 @@ const POND_AT_DUSK: NightChorus = {
       drift: 0.15,
       restFraction: 0.2,
       pitchSpread: 0.12,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
-    {
-      renderCall: renderGroundCricket,
-      count: 4,
-      levelDb: -5,
-      callRateHz: 0.5,
-      drift: 0.1,
-      restFraction: 0,
-      pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
-    },
+    { ...GROUND_CRICKET_TRILL, count: 4, levelDb: -5, pitchSpread: 0.06 },
   ],
 };
 
@@ -260,7 +245,7 @@ const BELL_CRICKETS: NightChorus = {
       drift: 0.1,
       restFraction: 0.08,
       pitchSpread: 0.05,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
   ],
   far: [
@@ -272,18 +257,9 @@ const BELL_CRICKETS: NightChorus = {
       drift: 0.15,
       restFraction: 0.25,
       pitchSpread: 0.08,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
-    {
-      renderCall: renderGroundCricket,
-      count: 3,
-      levelDb: -12,
-      callRateHz: 0.5,
-      drift: 0.1,
-      restFraction: 0,
-      pitchSpread: 0.05,
-      pan: [-0.9, 0.9],
-    },
+    { ...GROUND_CRICKET_TRILL, count: 3, levelDb: -12, pitchSpread: 0.05 },
   ],
 };
 
@@ -322,7 +298,7 @@ const OWL_WOODS: NightChorus = {
       drift: 0.25,
       restFraction: 0.15,
       pitchSpread: 0.06,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
     {
       renderCall: renderOwl,
@@ -332,18 +308,9 @@ const OWL_WOODS: NightChorus = {
       drift: 0.08,
       restFraction: 0,
       pitchSpread: 0.12,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
-    {
-      renderCall: renderGroundCricket,
-      count: 3,
-      levelDb: -7,
-      callRateHz: 0.5,
-      drift: 0.1,
-      restFraction: 0,
-      pitchSpread: 0.05,
-      pan: [-0.9, 0.9],
-    },
+    { ...GROUND_CRICKET_TRILL, count: 3, levelDb: -7, pitchSpread: 0.05 },
   ],
 };
 
@@ -360,7 +327,7 @@ const KATYDID_NIGHT: NightChorus = {
       drift: 0.1,
       restFraction: 0.15,
       pitchSpread: 0.08,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
   ],
   far: [
@@ -373,18 +340,9 @@ const KATYDID_NIGHT: NightChorus = {
       drift: 0.14,
       restFraction: 0.1,
       pitchSpread: 0.14,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
-    {
-      renderCall: renderGroundCricket,
-      count: 4,
-      levelDb: -7,
-      callRateHz: 0.5,
-      drift: 0.1,
-      restFraction: 0,
-      pitchSpread: 0.05,
-      pan: [-0.9, 0.9],
-    },
+    { ...GROUND_CRICKET_TRILL, count: 4, levelDb: -7, pitchSpread: 0.05 },
     {
       renderCall: renderSnowyTreeCricket,
       count: 4,
@@ -394,7 +352,7 @@ const KATYDID_NIGHT: NightChorus = {
       drift: 0.1,
       restFraction: 0.1,
       pitchSpread: 0.04,
-      pan: [-0.9, 0.9],
+      pan: WIDE_PAN,
     },
   ],
 };

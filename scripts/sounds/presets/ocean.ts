@@ -1,6 +1,12 @@
+import type { Flutter } from '../generators/drivenLayers';
 import { renderBuoyBell, renderTimberCreak } from '../generators/strikes';
 import { renderSurf, type Surf } from '../generators/surf';
 import type { SoundPreset } from './preset';
+
+/** Many small grains, as in foam or shingle, arrive almost evenly. */
+const LIGHT_CLUSTERING: Flutter = { rateHz: [5, 16], depthDb: 2.5 };
+/** A few large grains, as in a gurgle or among cobbles, arrive in bursts. */
+const STRONG_CLUSTERING: Flutter = { rateHz: [4, 14], depthDb: 4 };
 
 /** Long, soft waves that spill over at about the pace of slow breathing. */
 const SLOW_SWELL: Surf = {
@@ -31,7 +37,7 @@ const SLOW_SWELL: Surf = {
     // Churn
     {
       grains: { grain: 'bubble', frequencyHz: [280, 2600], rateHz: 260, levelRangeDb: 14 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -8,
       envelope: { peakSec: 0.7, attackSec: 1.2, decaySec: 3.6, floorDb: -25 },
     },
@@ -48,7 +54,7 @@ const SLOW_SWELL: Surf = {
     // Backwash
     {
       grains: { grain: 'bubble', frequencyHz: [1100, 8000], rateHz: 600, levelRangeDb: 16 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -15,
       envelope: { peakSec: 3.8, attackSec: 3, decaySec: 5, floorDb: -20 },
     },
@@ -90,14 +96,14 @@ const UNDER_THE_HULL: Surf = {
     // Gurgles
     {
       grains: { grain: 'bubble', frequencyHz: [140, 800], rateHz: 50, levelRangeDb: 10 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: 0,
       envelope: { peakSec: 0.2, attackSec: 0.35, decaySec: 1.3, floorDb: -25 },
     },
     // Trickle
     {
       grains: { grain: 'bubble', frequencyHz: [450, 2600], rateHz: 70, levelRangeDb: 13 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: -11,
       envelope: { peakSec: 0.6, attackSec: 0.6, decaySec: 1.6, floorDb: -24 },
     },
@@ -139,21 +145,21 @@ const PEBBLE_BEACH: Surf = {
     // Churn
     {
       grains: { grain: 'bubble', frequencyHz: [300, 3500], rateHz: 350, levelRangeDb: 14 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -8,
       envelope: { peakSec: 0.4, attackSec: 0.6, decaySec: 2.2, floorDb: -25 },
     },
     // Cobbles
     {
       grains: { grain: 'pebble', frequencyHz: [600, 2200], rateHz: 130, levelRangeDb: 13 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: -6,
       envelope: { peakSec: 2.6, attackSec: 1.7, decaySec: 2.8, floorDb: -32 },
     },
     // Shingle
     {
       grains: { grain: 'pebble', frequencyHz: [1300, 5000], rateHz: 500, levelRangeDb: 14 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -5,
       envelope: { peakSec: 3, attackSec: 2, decaySec: 3, floorDb: -30 },
     },
@@ -189,7 +195,7 @@ const LAPPING_WATER: Surf = {
     // Gurgles
     {
       grains: { grain: 'bubble', frequencyHz: [260, 1500], rateHz: 70, levelRangeDb: 12 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: -2,
       envelope: { peakSec: 0, attackSec: 0.35, decaySec: 1, floorDb: -24 },
     },
@@ -272,7 +278,7 @@ const SEA_FOAM: Surf = {
     // Fizz
     {
       grains: { grain: 'bubble', frequencyHz: [2000, 10000], rateHz: 1100, levelRangeDb: 18 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -5,
       envelope: { peakSec: 2.2, attackSec: 1.6, decaySec: 4.6, floorDb: -21 },
     },
@@ -327,7 +333,7 @@ const ROLLING_BREAKERS: Surf = {
     // Foam
     {
       grains: { grain: 'bubble', frequencyHz: [700, 9000], rateHz: 600, levelRangeDb: 15 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -11,
       envelope: { peakSec: 3.4, attackSec: 3, decaySec: 6, floorDb: -21 },
     },
@@ -372,7 +378,7 @@ const SEA_CAVE: Surf = {
     // Gurgles
     {
       grains: { grain: 'bubble', frequencyHz: [170, 1100], rateHz: 45, levelRangeDb: 13 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: -3,
       envelope: { peakSec: 1.8, attackSec: 1.4, decaySec: 3.6, floorDb: -23 },
     },
@@ -408,7 +414,7 @@ const TIDE_POOLS: Surf = {
     // Filling
     {
       grains: { grain: 'bubble', frequencyHz: [220, 1200], rateHz: 60, levelRangeDb: 12 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: -3,
       envelope: { peakSec: 0.6, attackSec: 0.6, decaySec: 1.8, floorDb: -30 },
     },
@@ -452,7 +458,7 @@ const HARBOR_BELL: Surf = {
     // Gurgles
     {
       grains: { grain: 'bubble', frequencyHz: [220, 2400], rateHz: 130, levelRangeDb: 15 },
-      clustering: { rateHz: [4, 14], depthDb: 4 },
+      clustering: STRONG_CLUSTERING,
       levelDb: -2,
       envelope: { peakSec: 0.25, attackSec: 0.4, decaySec: 1.7, floorDb: -23 },
     },
@@ -498,7 +504,7 @@ const CHOPPY_SEA: Surf = {
     // Churn
     {
       grains: { grain: 'bubble', frequencyHz: [280, 3500], rateHz: 350, levelRangeDb: 14 },
-      clustering: { rateHz: [5, 16], depthDb: 2.5 },
+      clustering: LIGHT_CLUSTERING,
       levelDb: -7,
       envelope: { peakSec: 0.3, attackSec: 0.5, decaySec: 1.7, floorDb: -24 },
     },
