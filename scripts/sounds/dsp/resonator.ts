@@ -8,6 +8,10 @@ export interface Mode {
   amplitude: number;
 }
 
+export function transposeModes(modes: readonly Mode[], pitchRatio: number): Mode[] {
+  return modes.map((mode) => ({ ...mode, frequencyHz: mode.frequencyHz * pitchRatio }));
+}
+
 /** Impulse response of `modes`, as long as the longest decay. Modes above 24 kHz are skipped. */
 export function renderModes(modes: readonly Mode[]): Float32Array {
   const event = new Float32Array(

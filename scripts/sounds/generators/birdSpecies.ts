@@ -1,5 +1,5 @@
 import type { Random } from '../dsp/random';
-import type { Syllable } from './birdSyllable';
+import { type Syllable, transposeSyllable } from './birdSyllable';
 
 /** Draws one song of a species. */
 export type PhraseComposer = (random: Random) => Syllable[];
@@ -13,8 +13,7 @@ function repeatSyllable(
   return Array.from({ length: count }, (_, index) => {
     const progress = index / Math.max(1, count - 1);
     return {
-      ...syllable,
-      contourHz: syllable.contourHz.map((frequencyHz) => frequencyHz * endPitchRatio ** progress),
+      ...transposeSyllable(syllable, endPitchRatio ** progress),
       levelDb: (syllable.levelDb ?? 0) + levelChangeDb * progress,
     };
   });

@@ -21,6 +21,11 @@ const SHIMMER_DEPTH = 0.2;
 const JITTER_RATE_HZ = 45;
 const SECOND_HARMONIC_GAIN = 0.035;
 
+export function transposeSyllable(syllable: Syllable, pitchRatio: number): Syllable {
+  const contourHz = syllable.contourHz.map((frequencyHz) => frequencyHz * pitchRatio);
+  return { ...syllable, contourHz };
+}
+
 /** De Casteljau's algorithm; `progress` ranges from 0 to 1. */
 function evaluateBezier(controlPoints: readonly number[], progress: number): number {
   const points = [...controlPoints];

@@ -76,11 +76,11 @@ function addCaller(loop: Stereo, context: RenderContext, group: CallerGroup, pan
   const activity = createCallModulator(context, callCount, ACTIVITY_RATE_HZ);
   const restThreshold = activity.slice().sort()[Math.floor(group.restFraction * callCount)]!;
   for (let index = 0; index < callCount; index++) {
-    const excitement = activity[index]! - restThreshold;
-    if (excitement < 0) continue;
+    const activityExcess = activity[index]! - restThreshold;
+    if (activityExcess < 0) continue;
     const shift = group.drift * random.nextGaussian(drift[index], JITTER_RATIO);
     // A caller starts and ends each bout softly.
-    const boutGain = 0.5 + 0.5 * Math.tanh(2 * excitement);
+    const boutGain = 0.5 + 0.5 * Math.tanh(2 * activityExcess);
     addPannedEvent(loop, random.pickItem(calls), {
       onset: ((index + phase + shift) * length) / callCount,
       gain: (boutGain * random.nextUniform(0.8, 1)) / distance,

@@ -2,7 +2,7 @@ import { addEvent } from '../dsp/events';
 import { designHighPass, designLowPass, filterEvent } from '../dsp/filter';
 import type { Random } from '../dsp/random';
 import type { Range } from '../dsp/range';
-import { type Mode, renderModes } from '../dsp/resonator';
+import { type Mode, renderModes, transposeModes } from '../dsp/resonator';
 import { convertSecToSamples, SAMPLE_RATE } from '../dsp/signal';
 
 /** Impulses that excite a resonant body: the stick-slip of a creak, or the croak of a frog. */
@@ -16,11 +16,7 @@ export interface PulseTrain {
 }
 
 export function renderPulseTrain(random: Random, train: PulseTrain): Float32Array {
-  const pitchRatio = random.nextUniform(0.93, 1.07);
-  const modes = train.modes.map((mode) => ({
-    ...mode,
-    frequencyHz: mode.frequencyHz * pitchRatio,
-  }));
+  const modes = transposeModes(train.modes, random.nextUniform(0.93, 1.07));
   const response = renderModes(modes);
   const length = convertSecToSamples(random.nextUniform(...train.durationSec));
   const startRateHz = random.nextLogUniform(...train.pulseRateHz);

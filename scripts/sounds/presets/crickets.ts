@@ -1,4 +1,5 @@
 import type { Range } from '../dsp/range';
+import { type NightChorus, renderNightChorus } from '../generators/nightChorus';
 import {
   renderBellCricket,
   renderFieldCricket,
@@ -11,8 +12,7 @@ import {
   renderSnowyTreeCricket,
   renderSpringPeeper,
   renderTreeFrog,
-} from '../generators/nightCalls';
-import { type NightChorus, renderNightChorus } from '../generators/nightChorus';
+} from '../generators/nightSpecies';
 import type { SoundPreset } from './preset';
 
 const WIDE_PAN: Range = [-0.9, 0.9];
