@@ -1,3 +1,4 @@
+import { quantizeFrequency } from './oscillator';
 import type { Random } from './random';
 import { addSignal, applyGain, computeRms, SAMPLE_RATE } from './signal';
 
@@ -76,4 +77,16 @@ export function createGainModulator(
   return mapModulator(createModulator(length, random, rateHz), (value) =>
     Math.exp(value * exponent),
   );
+}
+
+/** Periodic control signal that maps a sinusoid, from -1 to 1, through `transform`. */
+export function createSineModulator(
+  length: number,
+  rateHz: number,
+  transform: (value: number) => number,
+): Float32Array {
+  const step = (2 * Math.PI * quantizeFrequency(rateHz, length)) / SAMPLE_RATE;
+  const angles = new Float32Array(length);
+  for (let index = 0; index < length; index++) angles[index] = index * step;
+  return mapModulator(angles, (angle) => transform(Math.sin(angle)));
 }

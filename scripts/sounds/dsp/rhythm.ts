@@ -1,6 +1,4 @@
 import { addEvent } from './events';
-import { mapModulator } from './modulator';
-import { quantizeFrequency } from './oscillator';
 import type { Random } from './random';
 import { convertDbToGain, convertSecToSamples, SAMPLE_RATE } from './signal';
 
@@ -70,16 +68,4 @@ export function createPulseEnvelope(
     }
   }
   return envelope;
-}
-
-/** Periodic control signal that maps a sinusoid, from -1 to 1, through `transform`. */
-export function createSineModulator(
-  length: number,
-  rateHz: number,
-  transform: (value: number) => number,
-): Float32Array {
-  const step = (2 * Math.PI * quantizeFrequency(rateHz, length)) / SAMPLE_RATE;
-  const angles = new Float32Array(length);
-  for (let index = 0; index < length; index++) angles[index] = index * step;
-  return mapModulator(angles, (angle) => transform(Math.sin(angle)));
 }

@@ -1,8 +1,9 @@
 import { addEvent } from '../dsp/events';
+import { fadeEvent } from '../dsp/fade';
 import { designBandPass, designLowPass, filterEvent } from '../dsp/filter';
 import type { Random } from '../dsp/random';
 import type { Range } from '../dsp/range';
-import { fadeEvent, renderModes } from '../dsp/resonator';
+import { renderModes } from '../dsp/resonator';
 import { convertDbToGain, convertSecToSamples, normalizeEnergy } from '../dsp/signal';
 import { renderWaterBubble } from './waterBubbles';
 

@@ -1,9 +1,10 @@
 import { addEvent, addPannedEvent, drawPoissonOnsets } from '../dsp/events';
+import { fadeEvent } from '../dsp/fade';
 import { designBandPass, filterEvent } from '../dsp/filter';
 import { createWhiteNoise } from '../dsp/noise';
 import type { Random } from '../dsp/random';
 import type { Range } from '../dsp/range';
-import { fadeEvent, renderModes } from '../dsp/resonator';
+import { renderModes } from '../dsp/resonator';
 import {
   applyGain,
   computeRms,

@@ -1,10 +1,11 @@
 import { addPannedEvent, drawPoissonOnsets } from '../dsp/events';
+import { fadeEvent } from '../dsp/fade';
 import { designBandPass, filterEvent } from '../dsp/filter';
 import { type LevelTable, listLevels } from '../dsp/levelTable';
 import { createGainModulator } from '../dsp/modulator';
 import { createWhiteNoise } from '../dsp/noise';
 import type { Random } from '../dsp/random';
-import { fadeEvent, renderModes } from '../dsp/resonator';
+import { renderModes } from '../dsp/resonator';
 import {
   addSignal,
   convertDbToGain,

@@ -1,8 +1,9 @@
 import { addEvent, addPannedEvent } from '../dsp/events';
+import { fadeEvent } from '../dsp/fade';
 import { designBandPass, designPeak, filterEvent, filterStereoLoop } from '../dsp/filter';
 import { createStereoNoise, createWhiteNoise } from '../dsp/noise';
 import type { Random } from '../dsp/random';
-import { fadeEvent, renderModes } from '../dsp/resonator';
+import { renderModes } from '../dsp/resonator';
 import { applyReverb } from '../dsp/reverb';
 import {
   convertDbToGain,

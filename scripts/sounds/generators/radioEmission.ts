@@ -1,8 +1,8 @@
 import { addPannedEvent } from '../dsp/events';
+import { fadeEvent } from '../dsp/fade';
 import { createGainModulator, createModulator } from '../dsp/modulator';
 import { createStereoNoise, createWhiteNoise } from '../dsp/noise';
 import type { Random } from '../dsp/random';
-import { fadeEvent } from '../dsp/resonator';
 import { applyReverb } from '../dsp/reverb';
 import {
   applyGain,

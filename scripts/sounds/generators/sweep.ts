@@ -1,5 +1,4 @@
-import { mapModulator } from '../dsp/modulator';
-import { createSineModulator } from '../dsp/rhythm';
+import { createSineModulator, mapModulator } from '../dsp/modulator';
 import { applyGain, convertDbToGain, mapChannels, type Stereo } from '../dsp/signal';
 import { sweepFilter } from '../dsp/sweptFilter';
 

@@ -1,5 +1,5 @@
 import { addEvent } from '../dsp/events';
-import { fadeEvent } from '../dsp/resonator';
+import { fadeEvent } from '../dsp/fade';
 import { drawBeatOnsets } from '../dsp/rhythm';
 import {
   convertDbToGain,

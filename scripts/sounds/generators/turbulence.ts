@@ -1,11 +1,9 @@
 import { type LevelTable, listLevels } from '../dsp/levelTable';
-import { createLayeredModulator, mapModulator } from '../dsp/modulator';
+import { createLayeredModulator, createSineModulator, mapModulator } from '../dsp/modulator';
 import { createStereoNoise } from '../dsp/noise';
 import type { Random } from '../dsp/random';
-import { createPulseEnvelope, createSineModulator, type Pulse } from '../dsp/rhythm';
-import { applyStereoGain, convertDbToGain, mapChannels, type Stereo } from '../dsp/signal';
+import { applyStereoGain, convertDbToGain, type Stereo } from '../dsp/signal';
 import { interpolateSpectrum, type Spectrum } from '../dsp/spectrum';
-import { sweepFilter } from '../dsp/sweptFilter';
 import type { RenderContext } from '../presets/preset';
 
 /** Random level changes: one standard deviation for each rate. */
@@ -26,23 +24,13 @@ export interface Turbulence {
   correlation?: number;
 }
 
-/** Blood, breath, water or steam, whose level and brightness follow its pulsing speed. */
-export interface PulsedFlow extends Turbulence {
-  /** The speed after each onset; 0 dB is a speed of 1. */
-  pulses: readonly Pulse[];
-  /** Largest random change of a pulse's level. */
-  variationDb: number;
-  /** Low-pass cutoff at a speed of 0 and at a speed of 1. */
-  cutoffHz: { rest: number; peak: number };
-  /** Level at a speed of 0, relative to a speed of 1. */
-  restDb: number;
-}
-
 const RESONANCE_Q = 9;
 const RIPPLE_BANDS_PER_OCTAVE = 14;
 const RIPPLE_BAND_COUNT = 13 * RIPPLE_BANDS_PER_OCTAVE;
 const RIPPLE_MIN_HZ = 5;
 const DEFAULT_CORRELATION = 0.4;
+/** In standard deviations; removes the rare extreme that would mark the loop. */
+const FLUCTUATION_LIMIT = 2.5;
 
 function createSpectrum(random: Random, turbulence: Turbulence): Spectrum {
   const { bandLevelsDb, resonancesDb = {}, rippleDb = 0 } = turbulence;
@@ -68,9 +56,8 @@ export function applyFluctuation(loop: Stereo, random: Random, fluctuation: Fluc
   const layers = fluctuation.map(({ rateHz, depthDb }) => [rateHz, depthDb] as const);
   const totalDepthDb = Math.hypot(...fluctuation.map(({ depthDb }) => depthDb));
   const modulator = createLayeredModulator(loop.left.length, random, layers);
-  // Soft clipping removes the rare extreme that would mark the loop.
   const computeGain = (value: number): number =>
-    convertDbToGain(totalDepthDb * 2.5 * Math.tanh(value / 2.5));
+    convertDbToGain(totalDepthDb * FLUCTUATION_LIMIT * Math.tanh(value / FLUCTUATION_LIMIT));
   return applyStereoGain(loop, mapModulator(modulator, computeGain));
 }
 
@@ -85,21 +72,4 @@ export function renderTurbulence(
     applyStereoGain(noise, createSineModulator(length, rotation.rateHz, computeGain));
   }
   return applyFluctuation(noise, random, fluctuation);
-}
-
-export function renderPulsedFlow(
-  context: RenderContext,
-  onsets: readonly number[],
-  flow: PulsedFlow,
-): Stereo {
-  const speed = createPulseEnvelope(context.length, context.random, { ...flow, onsets });
-  const { rest, peak } = flow.cutoffHz;
-  const cutoffHz = mapModulator(speed, (value) => rest + (peak - rest) * value);
-  const restGain = convertDbToGain(flow.restDb);
-  return applyStereoGain(
-    mapChannels(renderTurbulence(context, flow), (channel) =>
-      sweepFilter(channel, 'lowPass', cutoffHz, 0.9),
-    ),
-    mapModulator(speed, (value) => restGain + (1 - restGain) * value),
-  );
 }

@@ -1,8 +1,8 @@
 import { addPannedEvent, drawPoissonOnsets } from '../dsp/events';
+import { fadeEvent } from '../dsp/fade';
 import { designPeak, filterStereoLoop } from '../dsp/filter';
 import type { Random } from '../dsp/random';
 import type { Range } from '../dsp/range';
-import { fadeEvent } from '../dsp/resonator';
 import {
   applyGain,
   convertDbToGain,

@@ -1,5 +1,5 @@
 import type { Flutter } from '../generators/drivenLayers';
-import { renderBuoyBell, renderTimberCreak } from '../generators/strikes';
+import { renderBuoyBell, renderTimberCreak } from '../generators/strikeEvents';
 import { renderSurf, type Surf } from '../generators/surf';
 import type { SoundPreset } from './preset';
 

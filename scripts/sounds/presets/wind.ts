@@ -1,4 +1,4 @@
-import { renderChimeTube, renderTimberCreak } from '../generators/strikes';
+import { renderChimeTube, renderTimberCreak } from '../generators/strikeEvents';
 import { renderWind, type Wind } from '../generators/wind';
 import type { SoundPreset } from './preset';
 

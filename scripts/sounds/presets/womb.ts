@@ -1,12 +1,8 @@
 import { mixLayers } from '../dsp/signal';
 import { renderGurgles } from '../generators/gurgle';
 import { drawHeartbeatOnsets, type Heart, renderHeart } from '../generators/heart';
-import {
-  type PulsedFlow,
-  renderPulsedFlow,
-  renderTurbulence,
-  type Turbulence,
-} from '../generators/turbulence';
+import { type PulsedFlow, renderPulsedFlow } from '../generators/pulsedFlow';
+import { renderTurbulence, type Turbulence } from '../generators/turbulence';
 import type { SoundPreset } from './preset';
 
 /** The modes from 190 Hz up carry the beat on a phone speaker. */

@@ -1,8 +1,9 @@
 import { drawBeatOnsets } from '../../dsp/rhythm';
 import { mixLayers } from '../../dsp/signal';
 import { renderMotor } from '../../generators/motor';
+import { renderPulsedFlow } from '../../generators/pulsedFlow';
 import { applySweep } from '../../generators/sweep';
-import { renderPulsedFlow, renderTurbulence } from '../../generators/turbulence';
+import { renderTurbulence } from '../../generators/turbulence';
 import type { SoundPreset } from '../preset';
 import { MAINS_HUM } from './mainsHum';
 

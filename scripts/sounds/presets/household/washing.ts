@@ -4,7 +4,8 @@ import { mixLayers } from '../../dsp/signal';
 import { renderGurgles } from '../../generators/gurgle';
 import { drawStrikes, renderImpacts, renderRattle } from '../../generators/impact';
 import { renderMotor } from '../../generators/motor';
-import { renderPulsedFlow, renderTurbulence } from '../../generators/turbulence';
+import { renderPulsedFlow } from '../../generators/pulsedFlow';
+import { renderTurbulence } from '../../generators/turbulence';
 import type { SoundPreset } from '../preset';
 import { MAINS_HUM } from './mainsHum';
 

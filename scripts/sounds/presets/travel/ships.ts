@@ -2,7 +2,8 @@ import { drawBeatOnsets } from '../../dsp/rhythm';
 import { mixLayers } from '../../dsp/signal';
 import { renderGurgles } from '../../generators/gurgle';
 import { renderMotor } from '../../generators/motor';
-import { renderPulsedFlow, renderTurbulence } from '../../generators/turbulence';
+import { renderPulsedFlow } from '../../generators/pulsedFlow';
+import { renderTurbulence } from '../../generators/turbulence';
 import type { SoundPreset } from '../preset';
 
 export const SHIP_PRESETS: SoundPreset[] = [
