@@ -4,13 +4,14 @@ import { parseArgs } from 'node:util';
 
 import { findLibraryViolations } from './analysis/libraryLimits';
 import { formatMeasurements, type Measurements } from './analysis/measurements';
-import { readCatalog, readWakeBirdsong, WAKE_BIRDSONG_ID } from './pipeline/catalog';
+import { readCatalog, readWakeBirdsong } from './pipeline/catalog';
 import { parseJobCount } from './pipeline/options';
 import { AUDIO_DIRECTORY, SOUNDS_DIRECTORY } from './pipeline/paths';
 import { findSupportAssetViolations } from './pipeline/supportAssets';
 import type { VerifyResult } from './pipeline/verifySound';
 import type { VerifyTask } from './pipeline/verifyWorker';
 import { runTasks } from './pipeline/workerPool';
+import { WAKE_BIRDSONG_ID } from './presets/wake';
 
 type PlayedMeasurements = Measurements & { playbackLufs: number };
 

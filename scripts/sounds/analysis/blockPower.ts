@@ -23,8 +23,9 @@ export function averageCircularly(
   const means = new Float64Array(length);
   for (let index = 0; index < length; index++) {
     let sum = 0;
-    for (let step = 0; step < count; step++)
+    for (let step = 0; step < count; step++) {
       sum += values[(index + offset + step + length) % length]!;
+    }
     means[index] = sum / count;
   }
   return means;

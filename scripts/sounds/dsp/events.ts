@@ -35,13 +35,13 @@ export function drawPoissonOnsets(
   length: number,
   random: Random,
   rateHz: number,
-  rateScale?: Float32Array,
+  rateScale: Float32Array,
 ): number[] {
   const onsets: number[] = [];
   const meanInterval = SAMPLE_RATE / rateHz;
   let remaining = random.nextExponential(meanInterval);
   for (let index = 0; index < length; index++) {
-    remaining -= rateScale ? rateScale[index]! : 1;
+    remaining -= rateScale[index]!;
     while (remaining <= 0) {
       onsets.push(index);
       remaining += random.nextExponential(meanInterval);

@@ -8,16 +8,13 @@ const COEFFICIENT_INTERVAL = 16;
  */
 export function sweepFilter(
   loop: Float32Array,
-  type: 'lowPass' | 'bandPass' | 'highPass',
+  type: 'lowPass' | 'bandPass',
   frequencyHz: Float32Array,
   q = Math.SQRT1_2,
 ): Float32Array {
   const { length } = loop;
   const output = new Float32Array(length);
   const damping = 1 / q;
-  const lowGain = type === 'lowPass' ? 1 : 0;
-  const bandGain = type === 'bandPass' ? damping : 0;
-  const highGain = type === 'highPass' ? 1 : 0;
   const warmUpLength = Math.min(SAMPLE_RATE, length);
   let warped = 0;
   let normalization = 0;
@@ -34,7 +31,7 @@ export function sweepFilter(
     const low = warped * band + lowState;
     bandState = warped * high + band;
     lowState = warped * band + low;
-    output[index] = lowGain * low + bandGain * band + highGain * high;
+    output[index] = type === 'lowPass' ? low : damping * band;
   }
   return output;
 }

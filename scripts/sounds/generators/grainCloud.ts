@@ -6,15 +6,16 @@ import type { Random } from '../dsp/random';
 import type { Range } from '../dsp/range';
 import { renderModes } from '../dsp/resonator';
 import {
-  applyGain,
   computeRms,
   convertDbToGain,
   convertSecToSamples,
   createStereo,
+  normalizeEnergy,
   SAMPLE_RATE,
   type Stereo,
 } from '../dsp/signal';
 import type { RenderContext } from '../presets/preset';
+import { computeBubbleDampingPerSec } from './waterBubbles';
 
 /** Many short, similar events: bubbles in foam, rolling pebbles, leaves or sand. */
 export interface GrainCloud {
@@ -35,8 +36,7 @@ const DECAY_TIME_CONSTANTS = 5;
 
 /** A Minnaert resonance, whose pitch rises as the bubble approaches the surface. */
 function renderBubble(random: Random, frequencyHz: number): Float32Array {
-  const dampingPerSec =
-    (0.043 * frequencyHz + 0.0014 * frequencyHz ** 1.5) * random.nextLogUniform(0.7, 1.8);
+  const dampingPerSec = computeBubbleDampingPerSec(frequencyHz) * random.nextLogUniform(0.7, 1.8);
   const pitchRise = random.nextLogUniform(0.02, 0.16);
   const event = new Float32Array(convertSecToSamples(DECAY_TIME_CONSTANTS / dampingPerSec));
   for (let index = 0; index < event.length; index++) {
@@ -82,7 +82,7 @@ function createGrainBank(random: Random, cloud: GrainCloud): Float32Array[] {
   return Array.from({ length: BANK_SIZE }, () => {
     const position = (random.next() + random.next()) / 2;
     const grain = GRAIN_RENDERERS[cloud.grain](random, minHz * (maxHz / minHz) ** position);
-    return applyGain(grain, 1 / (computeRms(grain) * Math.sqrt(grain.length)));
+    return normalizeEnergy(grain);
   });
 }
 

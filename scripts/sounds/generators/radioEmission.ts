@@ -37,7 +37,7 @@ function renderArc(random: Random, { minHz, maxHz }: RadioEmission): Float32Arra
   const direction = random.nextBoolean(FALLING_PROBABILITY) ? -1 : 1;
   const glideHz = direction * centerHz * random.nextUniform(0.15, 0.6);
   const frequencyHz = createModulator(length, random, 0.7).map(
-    (wander, index) => centerHz * (1 + 0.012 * wander) + glideHz * (index / length - 0.5),
+    (drift, index) => centerHz * (1 + 0.012 * drift) + glideHz * (index / length - 0.5),
   );
   const q = random.nextLogUniform(10, 60);
   const band = sweepFilter(createWhiteNoise(length, random), 'bandPass', frequencyHz, q);

@@ -52,14 +52,18 @@ const DAMPING_SCALE: Range = [0.65, 2.2];
 const CAVITY_Q = 7;
 const CAVITY_GAIN_DB = 10;
 
+/** Thermal and radiative damping of a bubble in still water, after van den Doel (2005). */
+export function computeBubbleDampingPerSec(frequencyHz: number): number {
+  return 0.043 * frequencyHz + 0.0014 * frequencyHz ** 1.5;
+}
+
 /** One bubble with an energy of 1. Its pitch rises ever faster as it nears the surface. */
 export function renderWaterBubble(
   random: Random,
   frequencyHz: number,
   riseOctaves: number,
 ): Float32Array {
-  // Thermal and radiative damping, after van den Doel (2005).
-  const stillDampingPerSec = 0.043 * frequencyHz + 0.0014 * frequencyHz ** 1.5;
+  const stillDampingPerSec = computeBubbleDampingPerSec(frequencyHz);
   const dampingPerSec =
     (stillDampingPerSec + TURBULENT_DAMPING_PER_SEC) * random.nextLogUniform(...DAMPING_SCALE);
   const durationSec = TIME_CONSTANT_COUNT / dampingPerSec;

@@ -7,11 +7,10 @@ import { PLAYBACK_LUFS } from '../analysis/limits';
 import type { Measurements } from '../analysis/measurements';
 import type { SoundPreset } from '../presets/preset';
 import type { RegisteredPreset } from '../presets/registry';
+import { WAKE_BIRDSONG_ID } from '../presets/wake';
 import { replaceFile } from './atomicFile';
 import type { BuildResult } from './buildSound';
 import { DATA_DIRECTORY } from './paths';
-
-export const WAKE_BIRDSONG_ID = 'wake-birdsong';
 
 const CATALOG_PATH = join(DATA_DIRECTORY, 'sound-catalog.json');
 const ASSET_MAP_PATH = join(DATA_DIRECTORY, 'soundFiles.ts');

@@ -12,6 +12,8 @@ import {
 import { renderOutdoorAir } from '../generators/outdoorAir';
 import type { RenderContext, SoundPreset } from './preset';
 
+export const WAKE_BIRDSONG_ID = 'wake-birdsong';
+
 const NEAR_BIRDS: Bird[] = [
   {
     composePhrase: composeBlackbirdPhrase,
@@ -91,7 +93,7 @@ function renderDawnChorus(context: RenderContext): Stereo {
 
 export const WAKE_PRESETS: SoundPreset[] = [
   {
-    id: 'wake-birdsong',
+    id: WAKE_BIRDSONG_ID,
     name: 'Birdsong',
     icon: 'bird',
     durationSec: 84.95,
