@@ -1,0 +1,71 @@
+import { BIRDSONG, matchVolume, RAIN, SHORT_TIMER, startLockedNight } from '../support/scenarios';
+import { FULL_BIRDSONG, getVolumesAt, HALF_BIRDSONG, LOUD_RAIN, STEADY_RAIN } from './wakeVolumes';
+
+test.each([
+  {
+    style: 'birdsong',
+    timer: undefined,
+    before: STEADY_RAIN,
+    midway: { ...STEADY_RAIN, ...HALF_BIRDSONG },
+    after: { ...STEADY_RAIN, ...FULL_BIRDSONG },
+  },
+  {
+    style: 'birdsong',
+    timer: SHORT_TIMER,
+    before: {},
+    midway: HALF_BIRDSONG,
+    after: FULL_BIRDSONG,
+  },
+  {
+    style: 'louder',
+    timer: undefined,
+    before: STEADY_RAIN,
+    midway: { [RAIN]: matchVolume(RAIN, { masterLevel: 86.25 }) },
+    after: LOUD_RAIN,
+  },
+  {
+    style: 'louder',
+    timer: SHORT_TIMER,
+    before: {},
+    midway: { [RAIN]: matchVolume(RAIN, { masterLevel: 48.75 }) },
+    after: LOUD_RAIN,
+  },
+  {
+    style: 'none',
+    timer: undefined,
+    before: STEADY_RAIN,
+    midway: STEADY_RAIN,
+    after: STEADY_RAIN,
+  },
+  { style: 'none', timer: SHORT_TIMER, before: {}, midway: {}, after: {} },
+] as const)(
+  '$style with timer $timer.minutes rises from 6:25 to 6:45 and holds',
+  async ({ style, timer, before, midway, after }) => {
+    const device = await startLockedNight({ timer, wake: { style } });
+    expect(await getVolumesAt(device, '06:24:59')).toEqual(before);
+    expect(await getVolumesAt(device, '06:35')).toEqual(midway);
+    expect(await getVolumesAt(device, '06:45')).toEqual(after);
+    expect(await getVolumesAt(device, '08:00')).toEqual(after);
+  },
+);
+
+test('Louder stops at level 100 and leaves the saved level alone', async () => {
+  const device = await startLockedNight({ wake: { style: 'louder' } });
+  device.preferences.update({ masterLevel: 90 });
+  expect(await getVolumesAt(device, '06:45')).toEqual({
+    [RAIN]: matchVolume(RAIN, { masterLevel: 100 }),
+  });
+  expect(device.preferences.masterLevel).toBe(90);
+});
+
+test('birdsong that fails to load is replaced by Louder', async () => {
+  const device = await startLockedNight({ timer: SHORT_TIMER, wake: {} });
+  device.nativeAudio.remainingLoadFailures.set(BIRDSONG, 2);
+  expect(await getVolumesAt(device, '06:45')).toEqual(LOUD_RAIN);
+});
+
+test('Louder is replaced by birdsong when every layer fails', async () => {
+  const device = await startLockedNight({ timer: SHORT_TIMER, wake: { style: 'louder' } });
+  device.nativeAudio.remainingLoadFailures.set(RAIN, 2);
+  expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
+});
