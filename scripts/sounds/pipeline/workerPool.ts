@@ -4,9 +4,9 @@ type TaskOutcome<Result> =
   { status: 'completed'; result: Result } | { status: 'failed'; message: string };
 
 function sendTask<Result>(worker: ChildProcess, task: object): Promise<TaskOutcome<Result>> {
-  return new Promise((resolve, reject) => {
+  return new Promise((resolve) => {
     const handleExit = (code: number | null, signal: string | null): void =>
-      reject(new Error(`Worker exited with ${signal ?? code} on task ${JSON.stringify(task)}`));
+      resolve({ status: 'failed', message: `Worker exited with ${signal ?? code}` });
     worker.once('exit', handleExit);
     worker.once('message', (outcome) => {
       worker.off('exit', handleExit);
@@ -16,7 +16,14 @@ function sendTask<Result>(worker: ChildProcess, task: object): Promise<TaskOutco
   });
 }
 
-/** Runs `tasks` in up to `jobCount` processes of the module `workerPath`, which calls `serveTasks`. */
+function hasExited(worker: ChildProcess): boolean {
+  return worker.exitCode !== null || worker.signalCode !== null;
+}
+
+/**
+ * Runs `tasks` in up to `jobCount` processes of the module `workerPath`, which calls `serveTasks`.
+ * A worker that exits fails only its current task, and is replaced.
+ */
 export async function runTasks<Task extends object, Result>(
   workerPath: string,
   tasks: readonly Task[],
@@ -24,10 +31,12 @@ export async function runTasks<Task extends object, Result>(
   onOutcome: (task: Task, outcome: TaskOutcome<Result>) => void,
 ): Promise<void> {
   const queue = [...tasks];
+  const startWorker = (): ChildProcess => fork(workerPath, { serialization: 'advanced' });
   const drainQueue = async (): Promise<void> => {
-    const worker = fork(workerPath, { serialization: 'advanced' });
+    let worker = startWorker();
     try {
       for (let task = queue.shift(); task; task = queue.shift()) {
+        if (hasExited(worker)) worker = startWorker();
         onOutcome(task, await sendTask<Result>(worker, task));
       }
     } finally {
