@@ -5,10 +5,10 @@ import { formatMeasurements } from './analysis/measurements';
 import type { BuildResult } from './pipeline/buildSound';
 import type { BuildTask } from './pipeline/buildWorker';
 import { recordResults } from './pipeline/catalog';
-import { parseGroup, parseJobCount } from './pipeline/options';
+import { parseJobCount, selectBuildTargets } from './pipeline/options';
 import { buildSupportAssets } from './pipeline/supportAssets';
 import { runTasks } from './pipeline/workerPool';
-import { getPreset, PRESET_GROUPS, type PresetGroup, PRESETS } from './presets/registry';
+import { PRESETS } from './presets/registry';
 
 /** Returns the results of the tasks that met every limit, keyed by sound id. */
 async function buildLoops(tasks: BuildTask[], jobCount: number): Promise<Map<string, BuildResult>> {
@@ -37,17 +37,14 @@ async function runBuild(): Promise<void> {
       support: { type: 'boolean' },
     },
   });
-  const { id: ids, output: outputDirectory } = values;
+  const outputDirectory = values.output;
   const jobCount = parseJobCount(values.jobs);
+  const { presets, hasSupportAssets } = selectBuildTargets(values);
   if (outputDirectory !== undefined) mkdirSync(outputDirectory, { recursive: true });
-  const hasLoopFilter = ids !== undefined || values.family !== undefined;
-  if (values.support || !hasLoopFilter) buildSupportAssets(outputDirectory);
-  if (values.support && !hasLoopFilter) return;
+  if (hasSupportAssets) buildSupportAssets(outputDirectory);
+  if (presets.length === 0) return;
 
-  const groups: readonly PresetGroup[] = values.family?.map(parseGroup) ?? PRESET_GROUPS;
-  const tasks = (ids?.map(getPreset) ?? PRESETS)
-    .filter(({ group }) => groups.includes(group))
-    .map(({ id }) => ({ id, outputDirectory }));
+  const tasks = presets.map(({ id }) => ({ id, outputDirectory }));
   const results = await buildLoops(tasks, jobCount);
   if (outputDirectory === undefined) recordResults(PRESETS, results);
   console.log(`${results.size} of ${tasks.length} loops meet every limit.`);
