@@ -25,7 +25,7 @@ const PREBUILD_TIMEOUT_MS = 180_000;
 
 async function readGeneratedConfig(directory: string) {
   const appDirectory = path.join(directory, 'android/app');
-  const libraries = listAndroidLibraryDirectories();
+  const libraryDirectories = listAndroidLibraryDirectories();
   const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
     path.join(appDirectory, 'src/main/AndroidManifest.xml'),
   );
@@ -34,8 +34,8 @@ async function readGeneratedConfig(directory: string) {
   return {
     manifest,
     application: AndroidConfig.Manifest.getMainApplicationOrThrow(manifest),
-    releasePermissions: await mergeAndroidPermissions(appDirectory, libraries, 'release'),
-    debugPermissions: await mergeAndroidPermissions(appDirectory, libraries, 'debug'),
+    releasePermissions: await mergeAndroidPermissions(appDirectory, libraryDirectories, 'release'),
+    debugPermissions: await mergeAndroidPermissions(appDirectory, libraryDirectories, 'debug'),
     infoPlist: readPlist('Info.plist'),
     entitlements: readPlist('Duskwell.entitlements'),
   };

@@ -24,8 +24,12 @@ test('an accepted file replaces the old one', () => {
   expect(readFileSync(path, 'utf8')).toBe('new');
 });
 
-test('a rejected file is discarded', () => {
+test('a rejected file leaves the old one intact', () => {
   replaceFile(path, writeNewContent, () => false);
   expect(readFileSync(path, 'utf8')).toBe('old');
+});
+
+test('a rejected file is deleted', () => {
+  replaceFile(path, writeNewContent, () => false);
   expect(readdirSync(directory)).toEqual(['asset.m4a']);
 });

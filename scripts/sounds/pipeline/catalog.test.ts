@@ -7,7 +7,7 @@ import { mergeCatalog, readCatalog } from './catalog';
 
 const catalog = readCatalog();
 
-function mergeSaturn(origin: Sound['origin']): Sound[] {
+function mergeSaturnResult(origin: Sound['origin']): Sound[] {
   const measurements = { durationSec: 80, integratedLufs: -21 } as Measurements;
   const result: BuildResult = { origin, measurements, violations: [] };
   return mergeCatalog(catalog, PRESETS, new Map([['saturn-radio', result]]));
@@ -20,17 +20,20 @@ test('the committed catalog has the names, icons and order of the presets', () =
 });
 
 test('a built sound gets its measured duration and gain', () => {
-  expect(mergeSaturn('synthesized').find(isSaturn)).toMatchObject({ durationSec: 80, gainDb: -2 });
+  expect(mergeSaturnResult('synthesized').find(isSaturn)).toMatchObject({
+    durationSec: 80,
+    gainDb: -2,
+  });
 });
 
 test('a partial build keeps every other entry', () => {
-  expect(mergeSaturn('synthesized').filter((sound) => !isSaturn(sound))).toEqual(
+  expect(mergeSaturnResult('synthesized').filter((sound) => !isSaturn(sound))).toEqual(
     catalog.filter((sound) => !isSaturn(sound)),
   );
 });
 
 test('a recording is labelled with its credit', () => {
-  expect(mergeSaturn('recording').find(isSaturn)).toMatchObject({
+  expect(mergeSaturnResult('recording').find(isSaturn)).toMatchObject({
     origin: 'recording',
     attribution: expect.stringContaining('Recorded by Cassini'),
   });
