@@ -4,6 +4,7 @@ import { i18n } from '@/i18n';
 import type { AudioEvent } from '@/services/audio/audioOutput';
 
 import { BIRDSONG_TRACK_ID, getPreviewTrackId } from './audioTarget';
+import { hasEveryLayerFailed } from './failedLayers';
 import type { PlaybackContext } from './playbackContext';
 import type { SessionRunner } from './sessionRunner';
 
@@ -29,10 +30,9 @@ export function createAudioEventHandler(
   }
 
   function handleLayerFailure(soundId: string): void {
-    const failedSoundIds = [...getState().failedSoundIds, soundId];
-    setState({ failedSoundIds });
+    setState({ failedSoundIds: [...getState().failedSoundIds, soundId] });
     showSoundFailure(getSound(soundId).name, soundId);
-    if (failedSoundIds.length < getState().selection.layers.length) return;
+    if (!hasEveryLayerFailed(getState())) return;
 
     if (getState().phase !== 'waking') runner.dispatch({ type: 'paused', cause: 'system' }, 'cut');
     replaceWakeStyle('louder', 'birdsong');

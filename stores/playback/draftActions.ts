@@ -7,8 +7,14 @@ import {
   updateLayer,
   type MixLayer,
 } from '@/domain/mix';
-import { createSoundSelection, replaceLayers, type Selection } from '@/domain/selection';
+import {
+  createMixSelection,
+  createSoundSelection,
+  replaceLayers,
+  type Selection,
+} from '@/domain/selection';
 
+import { retryLayersIfAllFailed } from './failedLayers';
 import { authorizePlayback, type PlaybackContext } from './playbackContext';
 import { getDraftLayers, type DraftActions } from './playbackState';
 import type { SessionRunner } from './sessionRunner';
@@ -24,13 +30,8 @@ export function createDraftActions(context: PlaybackContext, runner: SessionRunn
     const failedSoundIds = getState().failedSoundIds.filter((failedId) =>
       selection.layers.some(({ soundId }) => soundId === failedId),
     );
-    // With only failed layers left, they are tried again.
-    const hasPlayableLayer = failedSoundIds.length < selection.layers.length;
-    setState({
-      selection,
-      failedSoundIds: hasPlayableLayer ? failedSoundIds : [],
-      isDraftCleared: false,
-    });
+    setState({ selection, failedSoundIds, isDraftCleared: false });
+    retryLayersIfAllFailed(context);
     runner.syncAudio('ramp');
     runner.recordSelection(selection, isNewItem);
   }
@@ -73,13 +74,8 @@ export function createDraftActions(context: PlaybackContext, runner: SessionRunn
     moveLayer: (fromIndex, toIndex) => changeLayers(moveLayer(getLayers(), fromIndex, toIndex)),
 
     linkDraftToMix(mix) {
-      const selection = {
-        ...getState().selection,
-        kind: 'mix' as const,
-        refId: mix.id,
-        name: mix.name,
-      };
-      if (!getState().isDraftCleared) changeSelection(selection);
+      if (getState().isDraftCleared) return;
+      changeSelection(createMixSelection({ ...mix, layers: getLayers() }));
     },
   };
 }

@@ -5,6 +5,7 @@ import { createSoundSelection } from '@/domain/selection';
 
 import { createAudioEventHandler } from './audioEventHandler';
 import { createDraftActions } from './draftActions';
+import { retryLayersIfAllFailed } from './failedLayers';
 import { removeMissingSounds } from './playableSelection';
 import type { PlaybackContext, PlaybackDependencies } from './playbackContext';
 import type { PlaybackData, PlaybackState, PlaybackStore } from './playbackState';
@@ -46,6 +47,7 @@ function subscribeToSources(context: PlaybackContext, runner: SessionRunner): vo
 
   context.wakeStore.subscribe(({ sessionPlan }, previous) => {
     if (sessionPlan === previous.sessionPlan) return;
+    if (sessionPlan?.style === 'louder') retryLayersIfAllFailed(context);
     runner.dispatch({ type: 'wakeChanged', wakePlan: sessionPlan }, 'ramp');
   });
 }

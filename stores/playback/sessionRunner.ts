@@ -6,6 +6,7 @@ import { createRecordId } from '@/utils/recordId';
 import { MINUTE_MS } from '@/utils/time';
 
 import { createAudioTarget } from './audioTarget';
+import { retryLayersIfAllFailed } from './failedLayers';
 import type { PlaybackContext } from './playbackContext';
 import { createSessionRecorder, type SessionRecorder } from './sessionRecorder';
 
@@ -48,12 +49,8 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
       return;
     }
 
-    // Silence must never show as playing, so if every layer has failed, they are tried again.
-    const { failedSoundIds, selection } = getState();
-    const shouldRetry =
-      (phase === 'playing' || phase === 'fading') &&
-      failedSoundIds.length === selection.layers.length;
-    setState({ session, phase, failedSoundIds: shouldRetry ? [] : failedSoundIds });
+    if (phase === 'playing' || phase === 'fading') retryLayersIfAllFailed(context);
+    setState({ session, phase });
   }
 
   function dispatch(action: SessionAction, transition: AudioTransition): void {

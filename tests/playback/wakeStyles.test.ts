@@ -1,4 +1,14 @@
-import { BIRDSONG, matchVolume, RAIN, SHORT_TIMER, startLockedNight } from '../support/scenarios';
+import { SECOND_MS } from '@/utils/time';
+
+import {
+  BIRDSONG,
+  matchVolume,
+  RAIN,
+  saveWake,
+  SHORT_TIMER,
+  startLockedNight,
+  startNight,
+} from '../support/scenarios';
 import { FULL_BIRDSONG, getVolumesAt, HALF_BIRDSONG, LOUD_RAIN, STEADY_RAIN } from './wakeVolumes';
 
 test.each([
@@ -68,4 +78,28 @@ test('Louder is replaced by birdsong when every layer fails', async () => {
   const device = await startLockedNight({ timer: SHORT_TIMER, wake: { style: 'louder' } });
   device.nativeAudio.remainingLoadFailures.set(RAIN, 2);
   expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
+});
+
+describe('a Louder wake that is saved after every layer has failed', () => {
+  async function startNightWithFailedLayer(loadFailureCount: number) {
+    const device = await startNight();
+    device.nativeAudio.remainingLoadFailures.set('box-fan', loadFailureCount);
+    device.playback.playSound('box-fan');
+    await device.advance(2 * SECOND_MS);
+    await saveWake(device, { style: 'louder' });
+    await device.lock();
+    return device;
+  }
+
+  test('tries the layers again', async () => {
+    const device = await startNightWithFailedLayer(2);
+    expect(await getVolumesAt(device, '06:45')).toEqual({
+      'box-fan': matchVolume('box-fan', { masterLevel: 97.5 }),
+    });
+  });
+
+  test('is replaced by birdsong if they fail again', async () => {
+    const device = await startNightWithFailedLayer(Infinity);
+    expect(await getVolumesAt(device, '06:45')).toEqual(FULL_BIRDSONG);
+  });
 });
