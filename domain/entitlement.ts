@@ -1,27 +1,22 @@
-import * as v from 'valibot';
-
 import { clamp } from '@/utils/math';
 import { DAY_MS } from '@/utils/time';
 
 const TRIAL_DAYS = 7;
 
-const timestampSchema = v.pipe(v.number(), v.finite());
+export type EntitlementStatus = 'trial' | 'active' | 'expired';
 
 /** Times are epoch milliseconds. */
-export const entitlementSchema = v.object({
+export interface Entitlement {
   /** The status when the record was last updated; `getEntitlementStatus` gives the current one. */
-  status: v.picklist(['trial', 'active', 'expired']),
-  trialEndsAt: timestampSchema,
+  status: EntitlementStatus;
+  trialEndsAt: number;
   /** The last subscription, kept after it lapses, when Google Play stops reporting it. */
-  productId: v.nullable(v.string()),
+  productId: string | null;
   /** Null while the store reports no subscription. */
-  periodEndsAt: v.nullable(timestampSchema),
+  periodEndsAt: number | null;
   /** The last reply from the store, or null before the first. */
-  lastCheckedAt: v.nullable(timestampSchema),
-});
-
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
-export type EntitlementStatus = Entitlement['status'];
+  lastCheckedAt: number | null;
+}
 
 /** A subscription known to the store. It has lapsed if `periodEndsAt` is in the past. */
 export interface Subscription {

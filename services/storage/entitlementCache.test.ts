@@ -18,3 +18,20 @@ test('a slow write does not overwrite a later write', async () => {
 
   expect(await cache.read()).toEqual(expected);
 });
+
+test('a period end with a fraction of a millisecond, as StoreKit reports it, is valid', async () => {
+  const cache = createEntitlementCache(createFakeSecureStorage());
+  const expected = { ...createTrialEntitlement(0), periodEndsAt: 1830000000000.25 };
+
+  await cache.write(expected);
+
+  expect(await cache.read()).toEqual(expected);
+});
+
+test('a period end outside the range of Date is invalid', async () => {
+  const cache = createEntitlementCache(createFakeSecureStorage());
+
+  await cache.write({ ...createTrialEntitlement(0), periodEndsAt: 1e16 });
+
+  expect(await cache.read()).toBeNull();
+});

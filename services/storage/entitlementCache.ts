@@ -1,7 +1,8 @@
-import { entitlementSchema, type Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/entitlement';
 import { createTaskQueue } from '@/utils/taskQueue';
 
 import { decodeRecord, encodeRecord } from './recordFormat';
+import { entitlementSchema } from './recordSchemas';
 import type { SecureStorage } from './secureStorage';
 
 export const ENTITLEMENT_KEY = 'duskwell.entitlement';

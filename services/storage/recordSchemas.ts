@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { Entitlement } from '@/domain/entitlement';
 import { MAX_LAYER_COUNT, type SavedMix } from '@/domain/mix';
 import type { Preferences } from '@/domain/preferences';
 import { END_REASONS } from '@/domain/session/session';
@@ -13,6 +14,7 @@ const MAX_DATE_MS = 8.64e15;
 
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const levelSchema = v.pipe(countSchema, v.maxValue(100));
+/** Not an integer, because StoreKit's dates have fractions of a millisecond. */
 const timestampSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_DATE_MS));
 
 const layersSchema = v.pipe(
@@ -66,6 +68,14 @@ export const heartbeatSchema: Schema<Heartbeat> = v.object({
   sessionId: v.string(),
   at: timestampSchema,
   playedSec: countSchema,
+});
+
+export const entitlementSchema: Schema<Entitlement> = v.object({
+  status: v.picklist(['trial', 'active', 'expired']),
+  trialEndsAt: timestampSchema,
+  productId: v.nullable(v.string()),
+  periodEndsAt: v.nullable(timestampSchema),
+  lastCheckedAt: v.nullable(timestampSchema),
 });
 
 export const preferenceSchemas: { [Name in keyof Preferences]: Schema<Preferences[Name]> } = {
