@@ -112,6 +112,27 @@ describe('ramps', () => {
     expect(device.nativeAudio.players).toHaveLength(4);
   });
 
+  test.each([100, 475, 500, 1000])(
+    'Play %d ms after Stop brings every layer back',
+    async (delayMs) => {
+      const device = await startNight({ mix: STORM_FAN });
+      device.playback.requestStop();
+      await device.advance(delayMs, 25);
+      device.playback.play();
+      await device.advance(SECOND_MS, 25);
+      expect(device.getVolumes()).toEqual(matchStormFanVolumes());
+    },
+  );
+
+  test('Play during the ramp of Stop keeps the same players', async () => {
+    const device = await startNight({ mix: STORM_FAN });
+    device.playback.requestStop();
+    await device.advance(475, 25);
+    device.playback.play();
+    await device.advance(SECOND_MS, 25);
+    expect(device.nativeAudio.createdPlayers).toHaveLength(4);
+  });
+
   test('status events from before a pause and a play do not pause the session', async () => {
     const device = await startNight();
     device.playback.pause();
