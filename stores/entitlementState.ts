@@ -18,7 +18,15 @@ export type TransactionState =
   | { status: 'purchased' | 'restored' | 'pending' | 'nothingToRestore' }
   | StoreFailure;
 
-export interface EntitlementState {
+export interface PurchaseActions {
+  loadProducts(): Promise<void>;
+  purchase(productId: string): Promise<void>;
+  restore(): Promise<void>;
+  /** Resets a finished `transaction` to `idle`, after its outcome has been shown. */
+  clearTransactionOutcome(): void;
+}
+
+export interface EntitlementState extends PurchaseActions {
   /**
    * The status at the last action; `refresh` updates it synchronously. `unknown` permits playback:
    * it applies before `load`, and after the trial while neither the cache nor the store answers.
@@ -41,9 +49,4 @@ export interface EntitlementState {
   refresh(): Promise<void>;
   /** Evaluated against the clock at the time of the call. */
   canStartPlayback(): boolean;
-  loadProducts(): Promise<void>;
-  purchase(productId: string): Promise<void>;
-  restore(): Promise<void>;
-  /** Resets a finished `transaction` to `idle`, after its outcome has been shown. */
-  clearTransactionOutcome(): void;
 }

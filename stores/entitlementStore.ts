@@ -9,12 +9,13 @@ import {
   type Entitlement,
   type Subscription,
 } from '@/domain/entitlement';
-import { BillingError, type Billing } from '@/services/billing/billing';
+import type { Billing } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock/clock';
 import { createEntitlementCache } from '@/services/storage/entitlementCache';
 import type { SecureStorage } from '@/services/storage/secureStorage';
 
-import type { EntitlementState, StoreFailure, TransactionState } from './entitlementState';
+import type { EntitlementState } from './entitlementState';
+import { createPurchaseActions } from './purchaseActions';
 
 export type EntitlementStore = StoreApi<EntitlementState>;
 
@@ -22,20 +23,6 @@ interface EntitlementDependencies {
   billing: Billing;
   secureStorage: SecureStorage;
   clock: Clock;
-}
-
-function convertToFailure(error: unknown): StoreFailure {
-  if (!(error instanceof BillingError)) {
-    console.warn('A billing call failed with an unexpected error.', error);
-    return { status: 'refused', message: null };
-  }
-  return error.reason === 'offline'
-    ? { status: 'offline' }
-    : { status: 'refused', message: error.storeMessage };
-}
-
-function isInProgress({ status }: TransactionState): boolean {
-  return status === 'purchasing' || status === 'restoring';
 }
 
 export function createEntitlementStore({
@@ -48,8 +35,12 @@ export function createEntitlementStore({
   // A reply applies only if its sequence number is above that of the last applied reply.
   let lastSequence = 0;
   let appliedSequence = 0;
-  let lastCheckId = 0;
-  let lastCatalogRequestId = 0;
+  let lastCheckSequence = 0;
+
+  function createSequenceNumber(): number {
+    lastSequence += 1;
+    return lastSequence;
+  }
 
   return createStore<EntitlementState>((set, get) => {
     function getStatus(entitlement: Entitlement | null): EntitlementState['status'] {
@@ -105,28 +96,14 @@ export function createEntitlementStore({
     }
 
     async function checkStore(): Promise<void> {
-      const sequence = ++lastSequence;
-      const checkId = ++lastCheckId;
+      const sequence = createSequenceNumber();
+      lastCheckSequence = sequence;
       set({ storeCheck: 'checking' });
       try {
         await applyReply(sequence, await billing.getEntitlement());
-        if (checkId === lastCheckId) set({ storeCheck: 'idle' });
+        if (sequence === lastCheckSequence) set({ storeCheck: 'idle' });
       } catch {
-        if (checkId === lastCheckId) set({ storeCheck: 'failed' });
-      }
-    }
-
-    async function runTransaction(
-      status: 'purchasing' | 'restoring',
-      requestOutcome: () => Promise<TransactionState>,
-    ): Promise<void> {
-      if (isInProgress(get().transaction)) return;
-      set({ transaction: { status } });
-      try {
-        set({ transaction: await requestOutcome() });
-      } catch (error) {
-        const isCancelled = error instanceof BillingError && error.reason === 'cancelled';
-        set({ transaction: isCancelled ? { status: 'idle' } : convertToFailure(error) });
+        if (sequence === lastCheckSequence) set({ storeCheck: 'failed' });
       }
     }
 
@@ -155,38 +132,14 @@ export function createEntitlementStore({
 
       canStartPlayback: () => getStatus(get().entitlement) !== 'expired',
 
-      async loadProducts() {
-        const requestId = ++lastCatalogRequestId;
-        set({ catalog: { status: 'loading' } });
-        try {
-          const products = await billing.getProducts();
-          if (products.length === 0) throw new BillingError('refused');
-          if (requestId === lastCatalogRequestId) set({ catalog: { status: 'ready', products } });
-        } catch (error) {
-          if (requestId === lastCatalogRequestId) set({ catalog: convertToFailure(error) });
-        }
-      },
-
-      purchase: (productId) =>
-        runTransaction('purchasing', async () => {
-          const result = await billing.purchase(productId);
-          // Numbered on completion: a check made while the store's sheet was open is older.
-          if (result.status === 'purchased') await applyReply(++lastSequence, result.subscription);
-          return { status: result.status };
-        }),
-
-      restore: () =>
-        runTransaction('restoring', async () => {
-          const startSequence = ++lastSequence;
-          const subscription = await billing.restore();
-          const isActive = subscription !== null && clock.now() < subscription.periodEndsAt;
-          await applyReply(isActive ? ++lastSequence : startSequence, subscription);
-          return { status: get().status === 'active' ? 'restored' : 'nothingToRestore' };
-        }),
-
-      clearTransactionOutcome() {
-        if (!isInProgress(get().transaction)) set({ transaction: { status: 'idle' } });
-      },
+      ...createPurchaseActions({
+        billing,
+        clock,
+        getState: get,
+        setState: set,
+        createSequenceNumber,
+        applyReply,
+      }),
     };
   });
 }
