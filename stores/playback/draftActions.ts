@@ -60,10 +60,11 @@ export function createDraftActions(context: PlaybackContext, runner: SessionRunn
 
     // The next heartbeat stores the position, so a moving fader writes nothing.
     setLayerVolume(soundId, volume) {
-      const { selection } = getState();
-      const layers = updateLayer(selection.layers, soundId, { volume });
-      setState({ selection: replaceLayers(selection, layers) });
+      const layers = updateLayer(getState().selection.layers, soundId, { volume });
+      const selection = replaceLayers(getState().selection, layers);
+      setState({ selection });
       runner.syncAudio('follow');
+      runner.updateSelection(selection);
     },
 
     toggleLayerMuted(soundId) {

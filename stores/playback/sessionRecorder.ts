@@ -10,6 +10,8 @@ import type { SessionLogStore } from '../sessionLogStore';
 export interface SessionRecorder {
   /** `isNewItem` is false if `selection` results from editing or saving the previous one. */
   recordSelection(session: Session, selection: Selection, isNewItem: boolean): void;
+  /** Takes new fader positions without a write. The next record stores them. */
+  updateSelection(selection: Selection): void;
   /** Writes the heartbeat, or the final entry if the session has ended. */
   recordProgress(session: Session, selection: Selection): void;
   /** Brings the running entry on screen up to date. */
@@ -35,6 +37,11 @@ export function createSessionRecorder(
     };
   }
 
+  function updateSelection(selection: Selection): void {
+    currentSelection = selection;
+    selections = mergeSelection(selections, selection);
+  }
+
   function saveLastSelection(session: Session, selection: Selection): void {
     const { isLoaded, lastSelection, update } = preferencesStore.getState();
     if (!isLoaded) return;
@@ -56,20 +63,22 @@ export function createSessionRecorder(
         // `selection` replaces the unsaved mix, which it may have just named.
         selections = selections.filter((other) => !isSameItem(other, previous));
       }
-      currentSelection = selection;
-      selections = mergeSelection(selections, selection);
+      updateSelection(selection);
       sessionLogStore.getState().saveEntry(createEntry(session));
       saveLastSelection(session, selection);
     },
 
+    updateSelection,
+
     recordProgress(session, selection) {
-      currentSelection = selection;
-      selections = mergeSelection(selections, selection);
+      updateSelection(selection);
       const entry = createEntry(session);
       const { saveEntry, saveHeartbeat } = sessionLogStore.getState();
-      if (session.end) saveEntry(entry);
-      else
+      if (session.end) {
+        saveEntry(entry);
+      } else {
         saveHeartbeat({ sessionId: session.id, at: session.updatedAt, playedSec: entry.playedSec });
+      }
       saveLastSelection(session, selection);
     },
 

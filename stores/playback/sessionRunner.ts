@@ -26,6 +26,8 @@ export interface SessionRunner {
   syncAudio(transition: AudioTransition): void;
   /** Records a change of the store's selection. See `SessionRecorder` for `isNewItem`. */
   recordSelection(selection: Selection, isNewItem: boolean): void;
+  /** As `recordSelection`, for a fader move, which writes nothing. */
+  updateSelection(selection: Selection): void;
 }
 
 export function createSessionRunner(context: PlaybackContext): SessionRunner {
@@ -59,6 +61,8 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
     const now = clock.now();
     const session = reduceSession(previous, { ...action, now });
     live.session = session;
+    // The `played` action that follows updates the store, the players and the heartbeat.
+    if (action.type === 'playRequested' && !session.end) return;
 
     const wasClockSetBack = now < previous.updatedAt;
     const hasStateChanged =
@@ -106,5 +110,7 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
 
     recordSelection: (selection, isNewItem) =>
       live?.recorder.recordSelection(live.session, selection, isNewItem),
+
+    updateSelection: (selection) => live?.recorder.updateSelection(selection),
   };
 }

@@ -15,6 +15,7 @@ export function createTransportActions(
 ): TransportActions {
   const { getState, messageStore, mixesStore, preferencesStore, setState } = context;
 
+  /** Ends a stale session first. If the result is true, the caller must resume the session. */
   function hasResumableSession(): boolean {
     runner.dispatch({ type: 'playRequested' }, 'follow');
     return getState().session !== null;

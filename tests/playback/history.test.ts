@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 import {
   matchStormFanVolumes,
@@ -25,6 +25,10 @@ function getLoggedNames(device: TestDevice) {
   return device.log.entries[0].selections.map(({ name }) => name);
 }
 
+function getStoredLogKeys(device: TestDevice) {
+  return [...device.disk.keys()].filter((key) => /sessions|heartbeats/.test(key));
+}
+
 describe('the last selection', () => {
   test.each([
     { firstMin: 5, secondMin: 1, expectedId: 'heartbeat' },
@@ -46,6 +50,14 @@ describe('the last selection', () => {
     await device.advance(MINUTE_MS);
     await device.relaunch();
     expect(device.playback.selection.layers.map(({ volume }) => volume)).toEqual([100, 70, 15]);
+  });
+
+  test('keeps a fader move that came just before a change of sound', async () => {
+    const device = await startNight({ mix: STORM_FAN });
+    await device.advance(11 * MINUTE_MS);
+    device.playback.setLayerVolume('box-fan', 70);
+    device.playback.playSound(RAIN);
+    expect(device.preferences.lastSelection?.selection.layers[1].volume).toBe(70);
   });
 
   test('plays its stored layers after its mix is deleted, with a message', async () => {
@@ -108,6 +120,16 @@ describe('the log', () => {
     expect(device.log.entries).toMatchObject([{ playedSec: 330 }]);
   });
 
+  test('gets one heartbeat when Play resumes a session', async () => {
+    const device = await startNight();
+    device.playback.pause();
+    await device.advance(5 * MINUTE_MS);
+    device.storage.writes.length = 0;
+    device.playback.play();
+    await device.flush();
+    expect(device.storage.writes.filter(({ key }) => key.includes('/heartbeats/'))).toHaveLength(1);
+  });
+
   test('does not close the running session when the app returns to the foreground', async () => {
     const device = await startNight();
     expect(device.log.entries).toMatchObject([{ endedAt: null }]);
@@ -117,9 +139,9 @@ describe('the log', () => {
     const device = await launchDevice();
     await playFor(device, RAIN, 1);
     await device.lock();
-    device.clock.move(7 * 24 * HOUR_MS);
+    device.clock.move(7 * DAY_MS);
     await device.unlock();
     expect(device.log.entries).toEqual([]);
-    expect([...device.disk.keys()].filter((key) => /sessions|heartbeats/.test(key))).toEqual([]);
+    expect(getStoredLogKeys(device)).toEqual([]);
   });
 });
