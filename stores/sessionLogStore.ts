@@ -66,20 +66,26 @@ export function createSessionLogStore(
       set({ entries: sortNewestFirst([...get().entries, ...earlierEntries]), isLoaded: true });
     }
 
+    /** Also removes heartbeats, since a kill inside `writeEntry` can leave one behind. */
+    async function pruneEntries(): Promise<void> {
+      const { entries } = get();
+      const now = clock.now();
+      const expiredIds = entries.filter((entry) => isEntryExpired(entry, now)).map(({ id }) => id);
+      if (expiredIds.length === 0) return;
+      set({ entries: entries.filter(({ id }) => !expiredIds.includes(id)) });
+      await attemptWrite(
+        messageStore,
+        Promise.all([heartbeats.remove(expiredIds), sessions.remove(expiredIds)]),
+      );
+    }
+
     return {
       entries: [],
       isLoaded: false,
 
       async refresh() {
         if (!get().isLoaded) await loadEntries();
-        const { entries } = get();
-        const now = clock.now();
-        const expiredIds = entries
-          .filter((entry) => isEntryExpired(entry, now))
-          .map(({ id }) => id);
-        if (expiredIds.length === 0) return;
-        set({ entries: entries.filter((entry) => !isEntryExpired(entry, now)) });
-        await attemptWrite(messageStore, sessions.remove(expiredIds));
+        await pruneEntries();
       },
 
       saveEntry(entry) {

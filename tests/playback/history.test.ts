@@ -144,4 +144,14 @@ describe('the log', () => {
     expect(device.log.entries).toEqual([]);
     expect(getStoredLogKeys(device)).toEqual([]);
   });
+
+  test('prunes a heartbeat that a kill left behind its ended session', async () => {
+    const device = await startNight();
+    device.storage.remainingWriteCount = 1;
+    device.playback.requestStop();
+    await device.flush();
+    device.clock.move(8 * DAY_MS);
+    await device.relaunch();
+    expect(getStoredLogKeys(device)).toEqual([]);
+  });
 });
