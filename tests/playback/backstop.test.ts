@@ -24,20 +24,24 @@ describe('the backstop', () => {
     async (changes) => {
       const device = await startNight(WITH_BACKSTOP);
       await saveWake(device, changes);
-      expect([device.alarmScheduler.getScheduledTimes(), device.preferences.backstop]).toEqual([
-        [],
-        null,
-      ]);
+      expect(device.alarmScheduler.getScheduledTimes()).toEqual([]);
+      expect(device.preferences.backstop).toBeNull();
     },
   );
 
-  test('is cancelled by stopping the wake, and scheduled again by the next night', async () => {
+  test('is cancelled by stopping the wake', async () => {
     const device = await startLockedNight(WITH_BACKSTOP);
     await device.advanceTo('06:30', MINUTE_MS);
     device.playback.requestStop();
     await device.advanceTo('23:00', HOUR_MS);
     expect(device.alarmScheduler.getScheduledTimes()).toEqual([]);
+  });
 
+  test('is scheduled again by the session after a stopped wake', async () => {
+    const device = await startLockedNight(WITH_BACKSTOP);
+    await device.advanceTo('06:30', MINUTE_MS);
+    device.playback.requestStop();
+    await device.advanceTo('23:00', HOUR_MS);
     device.playback.play();
     await device.flush();
     expect(device.alarmScheduler.getScheduledTimes()).toEqual([WAKE_AT + 24 * HOUR_MS]);

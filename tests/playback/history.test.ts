@@ -9,9 +9,9 @@ import {
 } from '../support/scenarios';
 import { BEDTIME, launchDevice, type TestDevice } from '../support/testDevice';
 
-async function playFor(device: TestDevice, soundId: string, minutes: number) {
+async function playSoundAndStop(device: TestDevice, soundId: string, durationMin: number) {
   device.playback.playSound(soundId);
-  await device.advance(minutes * MINUTE_MS, 10 * SECOND_MS);
+  await device.advance(durationMin * MINUTE_MS, 10 * SECOND_MS);
   device.playback.requestStop();
 }
 
@@ -38,8 +38,8 @@ describe('the last selection', () => {
     'is $expectedId after $firstMin min of box-fan and $secondMin min of heartbeat',
     async ({ firstMin, secondMin, expectedId }) => {
       const device = await launchDevice();
-      await playFor(device, 'box-fan', firstMin);
-      await playFor(device, 'heartbeat', secondMin);
+      await playSoundAndStop(device, 'box-fan', firstMin);
+      await playSoundAndStop(device, 'heartbeat', secondMin);
       expect(device.preferences.lastSelection?.selection.refId).toBe(expectedId);
     },
   );
@@ -75,7 +75,8 @@ describe('the last selection', () => {
     await playSavedStormFan(device);
     await device.mixes.saveMix({ ...STORM_FAN, name: 'Gale' });
     device.playback.playLastSelection();
-    expect([device.playback.selection.name, device.messageTexts]).toEqual(['Gale', []]);
+    expect(device.playback.selection.name).toBe('Gale');
+    expect(device.messageTexts).toEqual([]);
   });
 });
 
@@ -137,7 +138,7 @@ describe('the log', () => {
 
   test('is pruned on return to the foreground', async () => {
     const device = await launchDevice();
-    await playFor(device, RAIN, 1);
+    await playSoundAndStop(device, RAIN, 1);
     await device.lock();
     device.clock.move(7 * DAY_MS);
     await device.unlock();

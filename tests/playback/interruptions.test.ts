@@ -27,7 +27,8 @@ describe.each(['android', 'ios', 'unpatched'] as const)('on %s', (platform) => {
       const device = await startLockedNight({ platform, mix: STORM_FAN });
       SYSTEM_PAUSES[cause](device.nativeAudio);
       await device.advance(MINUTE_MS);
-      expect([device.playback.phase, device.getVolumes()]).toEqual(['paused', {}]);
+      expect(device.playback.phase).toBe('paused');
+      expect(device.getVolumes()).toEqual({});
     },
   );
 
@@ -37,10 +38,8 @@ describe.each(['android', 'ios', 'unpatched'] as const)('on %s', (platform) => {
     await device.advance(MINUTE_MS);
     device.nativeAudio.pressLockScreenPlay();
     await device.flush();
-    expect([device.playback.phase, device.getVolumes()]).toEqual([
-      'playing',
-      matchStormFanVolumes(),
-    ]);
+    expect(device.playback.phase).toBe('playing');
+    expect(device.getVolumes()).toEqual(matchStormFanVolumes());
   });
 
   test('every layer returns when the system resumes after a call', async () => {
@@ -49,10 +48,8 @@ describe.each(['android', 'ios', 'unpatched'] as const)('on %s', (platform) => {
     await device.advance(45 * MINUTE_MS);
     device.nativeAudio.endCall({ shouldResume: true });
     await device.flush();
-    expect([device.playback.phase, device.getVolumes()]).toEqual([
-      'playing',
-      matchStormFanVolumes(),
-    ]);
+    expect(device.playback.phase).toBe('playing');
+    expect(device.getVolumes()).toEqual(matchStormFanVolumes());
   });
 
   test('a call that ends during the fade resumes at the faded volume', async () => {
@@ -95,10 +92,8 @@ describe.each(['android', 'ios', 'unpatched'] as const)('on %s', (platform) => {
     await device.flush();
     device.nativeAudio.endCall({ shouldResume: true });
     await device.advance(SECOND_MS);
-    expect([device.playback.phase, device.getVolumes()]).toEqual([
-      'playing',
-      { [RAIN]: matchVolume(RAIN) },
-    ]);
+    expect(device.playback.phase).toBe('playing');
+    expect(device.getVolumes()).toEqual({ [RAIN]: matchVolume(RAIN) });
   });
 
   test('Play during a call does not stay shown as playing', async () => {
@@ -107,7 +102,8 @@ describe.each(['android', 'ios', 'unpatched'] as const)('on %s', (platform) => {
     await device.flush();
     device.playback.play();
     await device.advance(4 * SECOND_MS);
-    expect([device.playback.phase, device.getVolumes()]).toEqual(['paused', {}]);
+    expect(device.playback.phase).toBe('paused');
+    expect(device.getVolumes()).toEqual({});
   });
 });
 
@@ -133,7 +129,8 @@ test('a pause in the app just as a call begins stays paused after the call', asy
   await device.advance(MINUTE_MS);
   device.nativeAudio.endCall({ shouldResume: true });
   await device.advance(MINUTE_MS);
-  expect([device.playback.phase, device.getVolumes()]).toEqual(['paused', {}]);
+  expect(device.playback.phase).toBe('paused');
+  expect(device.getVolumes()).toEqual({});
 });
 
 describe('an iOS media services reset', () => {
@@ -141,10 +138,8 @@ describe('an iOS media services reset', () => {
     const device = await startLockedNight({ platform: 'ios', mix: STORM_FAN, wake: {} });
     device.nativeAudio.resetMediaServices();
     await device.flush();
-    expect([device.playback.phase, device.getVolumes()]).toEqual([
-      'playing',
-      matchStormFanVolumes(),
-    ]);
+    expect(device.playback.phase).toBe('playing');
+    expect(device.getVolumes()).toEqual(matchStormFanVolumes());
   });
 
   test('leaves no player at volume 1, even if its first event is unmarked', async () => {
@@ -168,6 +163,7 @@ describe('an iOS media services reset', () => {
     await device.flush();
     device.nativeAudio.resetMediaServices();
     await device.advance(MINUTE_MS);
-    expect([device.playback.phase, device.getVolumes()]).toEqual(['paused', {}]);
+    expect(device.playback.phase).toBe('paused');
+    expect(device.getVolumes()).toEqual({});
   });
 });

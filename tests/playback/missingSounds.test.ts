@@ -3,11 +3,11 @@ import { SECOND_MS } from '@/utils/time';
 import { matchStormFanVolumes, RAIN, startNight, STORM_FAN } from '../support/scenarios';
 
 describe('a layer whose sound no longer exists', () => {
-  const RETIRED_LAYER = { soundId: 'retired-sound', volume: 50, muted: false, order: 3 };
+  const MISSING_LAYER = { soundId: 'missing-sound', volume: 50, muted: false, order: 3 };
 
   test('is skipped with a message, and the rest plays', async () => {
     const device = await startNight({
-      mix: { ...STORM_FAN, layers: [...STORM_FAN.layers, RETIRED_LAYER] },
+      mix: { ...STORM_FAN, layers: [...STORM_FAN.layers, MISSING_LAYER] },
     });
     expect(device.getVolumes()).toEqual(matchStormFanVolumes());
     expect(device.messageTexts).toEqual([expect.stringContaining('was skipped')]);
@@ -15,7 +15,7 @@ describe('a layer whose sound no longer exists', () => {
 
   test('leaves the current sound playing if it was the only layer', async () => {
     const device = await startNight();
-    device.playback.playMix({ ...STORM_FAN, layers: [RETIRED_LAYER] });
+    device.playback.playMix({ ...STORM_FAN, layers: [MISSING_LAYER] });
     await device.advance(SECOND_MS);
     expect(Object.keys(device.getVolumes())).toEqual([RAIN]);
   });

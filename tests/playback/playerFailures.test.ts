@@ -37,12 +37,19 @@ test('a player that fails twice is named, and the other layers continue', async 
   expect(device.messageTexts).toEqual([expect.stringContaining('Box Fan')]);
 });
 
-test('when every layer fails the session pauses, and Play tries again', async () => {
+test('the session pauses when every layer fails', async () => {
   const device = await launchDevice();
   device.nativeAudio.remainingLoadFailures.set(RAIN, 2);
   device.playback.play();
   await device.advance(2 * SECOND_MS);
   expect(device.playback.phase).toBe('paused');
+});
+
+test('Play tries again after every layer has failed', async () => {
+  const device = await launchDevice();
+  device.nativeAudio.remainingLoadFailures.set(RAIN, 2);
+  device.playback.play();
+  await device.advance(2 * SECOND_MS);
 
   device.playback.play();
   await device.advance(2 * SECOND_MS);
@@ -84,7 +91,8 @@ test('a control player that fails twice pauses the session, with a message', asy
   device.nativeAudio.remainingLoadFailures.set('silence', 2);
   device.playback.play();
   await device.advance(2 * SECOND_MS);
-  expect([device.playback.phase, device.getVolumes()]).toEqual(['paused', {}]);
+  expect(device.playback.phase).toBe('paused');
+  expect(device.getVolumes()).toEqual({});
   expect(device.messageTexts).toEqual([expect.stringContaining('Press Play to try again')]);
 });
 

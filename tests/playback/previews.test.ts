@@ -3,16 +3,20 @@ import { SECOND_MS } from '@/utils/time';
 import { getExpectedVolume, matchVolume, RAIN, startNight } from '../support/scenarios';
 import { launchDevice } from '../support/testDevice';
 
-test('a preview plays at fader 50 without a session', async () => {
+test('a preview plays at fader 50', async () => {
   const device = await launchDevice();
   device.playback.playPreview('box-fan');
   await device.advance(SECOND_MS);
   expect(device.getVolumes()).toEqual({ 'box-fan': matchVolume('box-fan', { fader: 50 }) });
-  expect([device.playback.session, device.preferences.lastSelection, device.log.entries]).toEqual([
-    null,
-    null,
-    [],
-  ]);
+});
+
+test('a preview changes no session, last selection or log', async () => {
+  const device = await launchDevice();
+  device.playback.playPreview('box-fan');
+  await device.advance(SECOND_MS);
+  expect(device.playback.session).toBeNull();
+  expect(device.preferences.lastSelection).toBeNull();
+  expect(device.log.entries).toEqual([]);
 });
 
 test('a preview ducks the session for 10 seconds', async () => {

@@ -26,13 +26,15 @@ describe('starting', () => {
     expect(device.getVolumes()).toEqual(matchStormFanVolumes());
   });
 
-  test('every player loops, without external playback', async () => {
+  test('every player loops', async () => {
     const { nativeAudio } = await startNight({ mix: STORM_FAN });
-    const settings = nativeAudio.players.map(({ loop, options }) => [
-      loop,
-      options.allowsExternalPlayback,
-    ]);
-    expect(settings).toEqual(Array(4).fill([true, false]));
+    expect(nativeAudio.players.map(({ loop }) => loop)).toEqual(Array(4).fill(true));
+  });
+
+  test('no player allows external playback', async () => {
+    const { nativeAudio } = await startNight({ mix: STORM_FAN });
+    const settings = nativeAudio.players.map(({ options }) => options.allowsExternalPlayback);
+    expect(settings).toEqual(Array(4).fill(false));
   });
 
   test('the lock screen shows the name of what plays, on the same control player', async () => {
@@ -70,7 +72,7 @@ describe('ramps', () => {
     expect(powers).toEqual([expect.closeTo(0.854), expect.closeTo(0.146)]);
   });
 
-  test('a slow load delays the ramp, so that the sound does not jump in', async () => {
+  test('a slow load delays the ramp, so that the sound does not start at full volume', async () => {
     const device = await launchDevice();
     device.nativeAudio.loadDelayMs = 2 * SECOND_MS;
     device.playback.play();
@@ -96,7 +98,7 @@ describe('ramps', () => {
   test('rapid taps leave exactly the expected players', async () => {
     const device = await startNight();
     const { pause, play, playMix, playSound, requestStop } = device.playback;
-    for (const tap of [
+    for (const runAction of [
       pause,
       play,
       requestStop,
@@ -104,7 +106,7 @@ describe('ramps', () => {
       pause,
       () => playMix(STORM_FAN),
     ]) {
-      tap();
+      runAction();
       device.step(30);
     }
     await device.advance(SECOND_MS);

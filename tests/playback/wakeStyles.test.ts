@@ -9,7 +9,14 @@ import {
   startLockedNight,
   startNight,
 } from '../support/scenarios';
-import { FULL_BIRDSONG, getVolumesAt, HALF_BIRDSONG, LOUD_RAIN, STEADY_RAIN } from './wakeVolumes';
+import {
+  FULL_BIRDSONG,
+  getVolumesAt,
+  HALF_BIRDSONG,
+  LOUD_RAIN,
+  STEADY_RAIN,
+  STEP_MS,
+} from './wakeVolumes';
 
 test.each([
   {
@@ -59,12 +66,18 @@ test.each([
   },
 );
 
-test('Louder stops at level 100 and leaves the saved level alone', async () => {
+test('Louder stops at level 100', async () => {
   const device = await startLockedNight({ wake: { style: 'louder' } });
   device.preferences.update({ masterLevel: 90 });
   expect(await getVolumesAt(device, '06:45')).toEqual({
     [RAIN]: matchVolume(RAIN, { masterLevel: 100 }),
   });
+});
+
+test('Louder does not change the saved master level', async () => {
+  const device = await startLockedNight({ wake: { style: 'louder' } });
+  device.preferences.update({ masterLevel: 90 });
+  await device.advanceTo('06:45', STEP_MS);
   expect(device.preferences.masterLevel).toBe(90);
 });
 

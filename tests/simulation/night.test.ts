@@ -44,7 +44,8 @@ test(
         await device.unlock();
         simulation.stop('skipWake');
         await simulation.wait(HOUR_MS);
-        expect([device.nativeAudio.players, jest.getTimerCount()]).toEqual([[], 0]);
+        expect(device.nativeAudio.players).toEqual([]);
+        expect(jest.getTimerCount()).toBe(0);
         await simulation.relaunch();
         checkedWakeCount += simulation.checkedWakeCount;
       },

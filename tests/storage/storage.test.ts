@@ -16,7 +16,8 @@ function createDeviceWithVersion1() {
 describe('format version 1', () => {
   test('opens with its mix', async () => {
     const device = await createDeviceWithVersion1().launch();
-    expect([device.mixes.mixes, device.messageTexts]).toEqual([[version1[MIX_KEY].data], []]);
+    expect(device.mixes.mixes).toEqual([version1[MIX_KEY].data]);
+    expect(device.messageTexts).toEqual([]);
   });
 
   test('opens with its ended session and its killed session', async () => {
@@ -72,10 +73,8 @@ describe('an invalid record', () => {
     device.disk.set('duskwell/mixes/bad', text);
     await device.launch();
     expect(device.mixes.mixes).toHaveLength(1);
-    expect([
-      device.disk.get('duskwell-backup/mixes/bad/0'),
-      device.disk.has('duskwell/mixes/bad'),
-    ]).toEqual([text, false]);
+    expect(device.disk.get('duskwell-backup/mixes/bad/0')).toBe(text);
+    expect(device.disk.has('duskwell/mixes/bad')).toBe(false);
     expect(device.messageTexts).toEqual([expect.stringContaining('set aside')]);
   });
 
@@ -183,7 +182,8 @@ describe('a failed write', () => {
     device.playback.play();
     device.storage.areWritesFailing = true;
     await device.advance(5 * MINUTE_MS);
-    expect([device.playback.phase, device.messageTexts.length]).toEqual(['playing', 1]);
+    expect(device.playback.phase).toBe('playing');
+    expect(device.messageTexts).toHaveLength(1);
   });
 });
 
