@@ -56,7 +56,7 @@ export class ControlPlayer {
       this.player.markRefused();
     if (target.state === 'paused') this.player.pause();
     // An unconfirmed `play()` may have been refused, so it is repeated.
-    if (target.state === 'playing' && this.player.state !== 'playing') this.start();
+    if (target.state === 'playing' && this.player.state !== 'playing') this.startPlayer();
   }
 
   release(): void {
@@ -65,7 +65,7 @@ export class ControlPlayer {
   }
 
   /** A refused `play()` throws nothing and may emit nothing. */
-  private start(): void {
+  private startPlayer(): void {
     this.player.play();
     clearTimeout(this.confirmationTimeout);
     this.confirmationTimeout = setTimeout(() => {

@@ -17,7 +17,7 @@ const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
  * The store gets a copy on state changes only, so a night of ticks renders nothing.
  */
 export interface SessionRunner {
-  start(): void;
+  startSession(): void;
   /** Does nothing without a session. */
   dispatch(action: SessionAction, transition: AudioTransition): void;
   /** Brings the session up to now, and returns it unless that ended it. */
@@ -82,7 +82,7 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
   }
 
   return {
-    start() {
+    startSession() {
       const now = clock.now();
       const session = createSession({
         id: createRecordId(now),

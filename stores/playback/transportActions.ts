@@ -21,10 +21,10 @@ export function createTransportActions(
     return getState().session !== null;
   }
 
-  function startOrResume(): void {
+  function startOrResumeSession(): void {
     setState({ isDraftCleared: false, failedSoundIds: [], previewSoundId: null });
     if (getState().session) runner.dispatch({ type: 'played' }, 'ramp');
-    else runner.start();
+    else runner.startSession();
   }
 
   /** Returns whether `requested` now plays. */
@@ -35,7 +35,7 @@ export function createTransportActions(
 
     if (hasResumableSession()) runner.recordSelection(selection, true);
     setState({ selection });
-    startOrResume();
+    startOrResumeSession();
     return true;
   }
 
@@ -53,7 +53,7 @@ export function createTransportActions(
   return {
     play() {
       // An open session resumes even if the entitlement has expired since it began.
-      if (hasResumableSession() || authorizePlayback(context)) startOrResume();
+      if (hasResumableSession() || authorizePlayback(context)) startOrResumeSession();
     },
 
     playSound: (soundId) => void playSelection(createSoundSelection(getSound(soundId))),

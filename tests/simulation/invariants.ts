@@ -15,9 +15,12 @@ export function getVolumeTotals(device: TestDevice) {
   return totals;
 }
 
-export function assertNoVolumeRise(before: Map<unknown, number>, after: Map<unknown, number>) {
-  for (const [source, volume] of after) {
-    const previousVolume = before.get(source) ?? 0;
+export function assertNoVolumeRise(
+  previousVolumes: Map<unknown, number>,
+  volumes: Map<unknown, number>,
+) {
+  for (const [source, volume] of volumes) {
+    const previousVolume = previousVolumes.get(source) ?? 0;
     assert.ok(
       volume <= previousVolume + 1e-9,
       `${source} rose from ${previousVolume} to ${volume}.`,
@@ -72,21 +75,25 @@ export function assertNoLeaks(device: TestDevice) {
   }
 }
 
-/** Holds at the wake time, unless the settings make the wake silent or audio focus is lost. */
-export function assertWakeSounds(device: TestDevice) {
+/** False if the settings make the wake silent, or audio focus is lost. */
+export function canWakeSound(device: TestDevice) {
   const { failedSoundIds, selection, session } = device.playback;
   const { masterLevel, wake } = device.preferences;
   const playableLayers = selection.layers.filter(
     ({ soundId }) => !failedSoundIds.includes(soundId),
   );
-  const isEveryLayerTurnedDown =
+  const isEveryLayerSilent =
     playableLayers.length > 0 && playableLayers.every(({ muted, volume }) => muted || volume === 0);
   const isSilentBySetting =
     masterLevel === 0 ||
     wake.style === 'none' ||
-    (session?.wake?.style === 'louder' && isEveryLayerTurnedDown);
-  if (isSilentBySetting || device.nativeAudio.focusOwner !== 'app') return false;
+    (session?.wake?.style === 'louder' && isEveryLayerSilent);
+  return !isSilentBySetting && device.nativeAudio.focusOwner === 'app';
+}
 
+/** Holds at the wake time if `canWakeSound` is true. */
+export function assertWakeSounds(device: TestDevice) {
+  const { session } = device.playback;
   const volumes = device.getVolumes();
   const wakeVolumes =
     session?.wake?.style === 'birdsong' ? [volumes[BIRDSONG]] : Object.values(volumes);
@@ -94,7 +101,6 @@ export function assertWakeSounds(device: TestDevice) {
     wakeVolumes.some((volume) => volume > 0),
     `The wake is silent in ${device.playback.phase}.`,
   );
-  return true;
 }
 
 export function assertBackstop(device: TestDevice) {

@@ -3,14 +3,14 @@ import * as fc from 'fast-check';
 import { HOUR_MS } from '@/utils/time';
 
 import { launchDevice } from '../support/testDevice';
-import { nightEvents, timers, wakeSettings } from './nightEvents';
+import { nightEventArbitrary, timerArbitrary, wakeSettingArbitrary } from './nightEvents';
 import { NightSimulation } from './nightSimulation';
 
 const NIGHT_COUNT = Number(process.env.NIGHT_COUNT ?? 200);
 const SEED = Number(process.env.NIGHT_SEED ?? 1);
 const TIMEOUT_PER_NIGHT_MS = 1000;
 
-const nights = fc.record({
+const nightArbitrary = fc.record({
   platform: fc.constantFrom('android', 'ios'),
   // An ordinary night, and the nights on which daylight saving begins and ends.
   startTime: fc.constantFrom(
@@ -18,9 +18,9 @@ const nights = fc.record({
     '2027-03-13T23:00-05:00',
     '2027-11-06T23:00-04:00',
   ),
-  timer: timers,
-  wake: wakeSettings,
-  events: fc.array(nightEvents, { maxLength: 40, size: 'max' }),
+  timer: timerArbitrary,
+  wake: wakeSettingArbitrary,
+  events: fc.array(nightEventArbitrary, { maxLength: 40, size: 'max' }),
 });
 
 test(
@@ -29,7 +29,7 @@ test(
     let checkedWakeCount = 0;
 
     const property = fc.asyncProperty(
-      nights,
+      nightArbitrary,
       async ({ platform, startTime, timer, wake, events }) => {
         const device = await launchDevice({ platform, now: Date.parse(startTime) });
         const simulation = new NightSimulation(device);
@@ -40,13 +40,13 @@ test(
 
         for (const event of events) await simulation.applyEvent(event);
         await device.lock();
-        await simulation.wait(9 * HOUR_MS);
+        await simulation.waitForDuration(9 * HOUR_MS);
         await device.unlock();
-        simulation.stop('skipWake');
-        await simulation.wait(HOUR_MS);
+        simulation.stopSession('skipWake');
+        await simulation.waitForDuration(HOUR_MS);
         expect(device.nativeAudio.players).toEqual([]);
         expect(jest.getTimerCount()).toBe(0);
-        await simulation.relaunch();
+        await simulation.relaunchApp();
         checkedWakeCount += simulation.checkedWakeCount;
       },
     );

@@ -18,10 +18,10 @@ export interface NightEvent {
 function defineEvent<Parameter>(
   name: string,
   origin: NightEvent['origin'],
-  parameters: fc.Arbitrary<Parameter>,
+  parameterArbitrary: fc.Arbitrary<Parameter>,
   apply: (simulation: NightSimulation, parameter: Parameter) => unknown,
 ): fc.Arbitrary<NightEvent> {
-  return parameters.map((parameter) => ({
+  return parameterArbitrary.map((parameter) => ({
     name,
     parameter,
     origin,
@@ -30,21 +30,28 @@ function defineEvent<Parameter>(
   }));
 }
 
-const none = fc.constant(undefined);
-const levels = fc.integer({ min: 0, max: 100 });
-const soundIds = fc.constantFrom(RAIN, 'box-fan', 'heartbeat', 'pink-noise', 'womb', 'brown-noise');
-const fadeLengths = fc.constantFrom(2, 5, 10);
+const noParameter = fc.constant(undefined);
+const levelArbitrary = fc.integer({ min: 0, max: 100 });
+const soundIdArbitrary = fc.constantFrom(
+  RAIN,
+  'box-fan',
+  'heartbeat',
+  'pink-noise',
+  'womb',
+  'brown-noise',
+);
+const fadeLengthArbitrary = fc.constantFrom(2, 5, 10);
 
-export const timers: fc.Arbitrary<TimerSetting> = fc.oneof(
-  fc.record({ mode: fc.constant('allNight'), fadeMin: fadeLengths }),
+export const timerArbitrary: fc.Arbitrary<TimerSetting> = fc.oneof(
+  fc.record({ mode: fc.constant('allNight'), fadeMin: fadeLengthArbitrary }),
   fc.record({
     mode: fc.constant('duration'),
     minutes: fc.constantFrom(15, 30, 120, 435),
-    fadeMin: fadeLengths,
+    fadeMin: fadeLengthArbitrary,
   }),
 );
 
-export const wakeSettings = fc.record({
+export const wakeSettingArbitrary = fc.record({
   enabled: fc.constantFrom(true, true, true, false),
   time: fc.constantFrom('06:45', '23:10', '23:40', '00:00', '01:30', '02:30'),
   style: fc.constantFrom(...WAKE_STYLES),
@@ -52,69 +59,84 @@ export const wakeSettings = fc.record({
 });
 
 const USER_EVENTS = [
-  defineEvent('play', 'user', none, ({ device }) => device.playback.play()),
-  defineEvent('pause', 'user', none, ({ device }) => device.playback.pause()),
+  defineEvent('play', 'user', noParameter, ({ device }) => device.playback.play()),
+  defineEvent('pause', 'user', noParameter, ({ device }) => device.playback.pause()),
   defineEvent(
     'stop',
     'user',
     fc.constantFrom('keepWake', 'skipWake', 'cancel'),
-    (simulation, choice) => simulation.stop(choice),
+    (simulation, choice) => simulation.stopSession(choice),
   ),
-  defineEvent('playSound', 'user', soundIds, ({ device }, id) => device.playback.playSound(id)),
-  defineEvent('playMix', 'user', none, ({ device }) => device.playback.playMix(STORM_FAN)),
-  defineEvent('playLast', 'user', none, ({ device }) => device.playback.playLastSelection()),
-  defineEvent('preview', 'user', soundIds, ({ device }, id) => device.playback.playPreview(id)),
-  defineEvent('addLayer', 'user', soundIds, ({ device }, id) => device.playback.addLayer(id)),
-  defineEvent('removeLayer', 'user', soundIds, ({ device }, id) => {
+  defineEvent('playSound', 'user', soundIdArbitrary, ({ device }, id) =>
+    device.playback.playSound(id),
+  ),
+  defineEvent('playMix', 'user', noParameter, ({ device }) => device.playback.playMix(STORM_FAN)),
+  defineEvent('playLast', 'user', noParameter, ({ device }) => device.playback.playLastSelection()),
+  defineEvent('preview', 'user', soundIdArbitrary, ({ device }, id) =>
+    device.playback.playPreview(id),
+  ),
+  defineEvent('addLayer', 'user', soundIdArbitrary, ({ device }, id) =>
+    device.playback.addLayer(id),
+  ),
+  defineEvent('removeLayer', 'user', soundIdArbitrary, ({ device }, id) => {
     device.playback.removeLayer(id);
     device.playback.resolveStopRequest('keepWake');
   }),
-  defineEvent('mute', 'user', soundIds, ({ device }, id) => device.playback.toggleLayerMuted(id)),
-  defineEvent('fader', 'user', fc.tuple(soundIds, levels), ({ device }, [id, level]) =>
-    device.playback.setLayerVolume(id, level),
+  defineEvent('mute', 'user', soundIdArbitrary, ({ device }, id) =>
+    device.playback.toggleLayerMuted(id),
   ),
-  defineEvent('master', 'user', levels, ({ device }, masterLevel) =>
+  defineEvent(
+    'fader',
+    'user',
+    fc.tuple(soundIdArbitrary, levelArbitrary),
+    ({ device }, [id, level]) => device.playback.setLayerVolume(id, level),
+  ),
+  defineEvent('master', 'user', levelArbitrary, ({ device }, masterLevel) =>
     device.preferences.update({ masterLevel }),
   ),
-  defineEvent('saveTimer', 'user', timers, ({ device }, timer) => device.playback.saveTimer(timer)),
+  defineEvent('saveTimer', 'user', timerArbitrary, ({ device }, timer) =>
+    device.playback.saveTimer(timer),
+  ),
   defineEvent(
     'saveWake',
     'user',
-    wakeSettings,
+    wakeSettingArbitrary,
     ({ device }, wake) => void device.wake.saveWake(wake),
   ),
   defineEvent('saveMix', 'user', fc.nat(5), (simulation, index) =>
     simulation.saveMix(`Mix ${index}`),
   ),
-  defineEvent('deleteMix', 'user', none, (simulation) => simulation.deleteNewestMix()),
-  defineEvent('clearLog', 'user', none, ({ device }) => void device.log.clear()),
+  defineEvent('deleteMix', 'user', noParameter, (simulation) => simulation.deleteNewestMix()),
+  defineEvent('clearLog', 'user', noParameter, ({ device }) => void device.log.clear()),
 ];
 
 const AUDIO_EVENTS = [
-  defineEvent('lockScreenPause', 'system', none, ({ audio }) => audio.pressLockScreenPause()),
-  defineEvent('lockScreenPlay', 'resume', none, ({ audio }) => audio.pressLockScreenPlay()),
-  defineEvent('headsetPause', 'system', none, ({ audio }) => audio.pressHeadsetPause()),
-  defineEvent('removeHeadphones', 'system', none, ({ audio }) => audio.removeHeadphones()),
-  defineEvent('beginCall', 'system', none, ({ audio }) => audio.beginCall()),
+  defineEvent('lockScreenPause', 'system', noParameter, ({ audio }) =>
+    audio.pressLockScreenPause(),
+  ),
+  defineEvent('lockScreenPlay', 'resume', noParameter, ({ audio }) => audio.pressLockScreenPlay()),
+  defineEvent('headsetPause', 'system', noParameter, ({ audio }) => audio.pressHeadsetPause()),
+  defineEvent('removeHeadphones', 'system', noParameter, ({ audio }) => audio.removeHeadphones()),
+  defineEvent('beginCall', 'system', noParameter, ({ audio }) => audio.beginCall()),
   defineEvent('endCall', 'resume', fc.constantFrom(true, true, false), ({ audio }, shouldResume) =>
     audio.endCall({ shouldResume }),
   ),
   defineEvent('shortCall', 'resume', fc.nat(10 * MINUTE_MS), async (simulation, durationMs) => {
     simulation.audio.beginCall();
-    await simulation.wait(durationMs);
+    await simulation.waitForDuration(durationMs);
     simulation.allowVolumeRise();
     simulation.audio.endCall({ shouldResume: true });
   }),
   defineEvent(
     'otherApp',
     'system',
-    none,
+    noParameter,
     ({ audio }) => audio.focusOwner === 'app' && audio.playOtherApp(),
   ),
   defineEvent(
     'mediaReset',
     'system',
-    none,
+    noParameter,
     ({ audio }) => audio.platform === 'ios' && audio.resetMediaServices(),
   ),
   defineEvent(
@@ -123,8 +145,11 @@ const AUDIO_EVENTS = [
     fc.nat(5 * SECOND_MS),
     ({ audio }, delayMs) => (audio.loadDelayMs = delayMs),
   ),
-  defineEvent('loadFailures', 'system', fc.tuple(soundIds, fc.nat(2)), ({ audio }, [id, count]) =>
-    audio.remainingLoadFailures.set(id, count),
+  defineEvent(
+    'loadFailures',
+    'system',
+    fc.tuple(soundIdArbitrary, fc.nat(2)),
+    ({ audio }, [id, count]) => audio.remainingLoadFailures.set(id, count),
   ),
   defineEvent(
     'deliverEveryNthTick',
@@ -166,7 +191,7 @@ const DEVICE_EVENTS = [
     ({ device }, mode) => device.alarmScheduler.setMode(mode),
   ),
   defineEvent('forceQuit', 'system', fc.boolean(), (simulation, areReadsFailing) =>
-    simulation.relaunch({ areReadsFailing }),
+    simulation.relaunchApp({ areReadsFailing }),
   ),
   defineEvent(
     'killAfterWrites',
@@ -176,7 +201,7 @@ const DEVICE_EVENTS = [
   ),
 ];
 
-const waitDurations = fc.oneof(
+const waitDurationArbitrary = fc.oneof(
   fc.nat(600),
   fc.nat(15 * SECOND_MS),
   fc.nat(20 * MINUTE_MS),
@@ -184,16 +209,16 @@ const waitDurations = fc.oneof(
 );
 
 const TIME_EVENTS = [
-  defineEvent('wait', 'system', waitDurations, (simulation, durationMs) =>
-    simulation.wait(durationMs),
+  defineEvent('wait', 'system', waitDurationArbitrary, (simulation, durationMs) =>
+    simulation.waitForDuration(durationMs),
   ),
-  defineEvent('lock', 'system', none, ({ device }) => device.lock()),
+  defineEvent('lock', 'system', noParameter, ({ device }) => device.lock()),
   defineEvent('waitForWake', 'system', fc.nat(25 * MINUTE_MS), (simulation, leadMs) =>
     simulation.waitForWake(leadMs),
   ),
 ];
 
-export const nightEvents = fc.oneof(
+export const nightEventArbitrary = fc.oneof(
   { arbitrary: fc.oneof(...USER_EVENTS), weight: 6 },
   { arbitrary: fc.oneof(...AUDIO_EVENTS), weight: 5 },
   { arbitrary: fc.oneof(...DEVICE_EVENTS), weight: 2 },

@@ -10,6 +10,7 @@ import {
   assertNoVolumeRise,
   assertPlayedTime,
   assertWakeSounds,
+  canWakeSound,
   getVolumeTotals,
 } from './invariants';
 import type { NightEvent } from './nightEvents';
@@ -42,7 +43,7 @@ export class NightSimulation {
     if (event.origin !== 'system') this.allowVolumeRise();
     await event.apply(this);
     await this.device.flush();
-    if (this.device.storage.remainingWriteCount <= 0) await this.relaunch();
+    if (this.device.storage.remainingWriteCount <= 0) await this.relaunchApp();
     this.checkVolumes();
     assertNoLeaks(this.device);
     assertBackstop(this.device);
@@ -53,16 +54,16 @@ export class NightSimulation {
     this.riseAllowedUntilMs = this.elapsedMs + SETTLING_MS;
   }
 
-  async wait(durationMs: number) {
+  async waitForDuration(durationMs: number) {
     const wakeAt = this.device.playback.session?.wake?.occurrence.wakeAt ?? Infinity;
     const msUntilWake = wakeAt - this.device.clock.now();
     // A later pause may be reported after the wake time, where it is a snooze.
     if (msUntilWake > SETTLING_MS && msUntilWake <= durationMs) {
-      await this.advance(msUntilWake);
+      await this.advanceTime(msUntilWake);
       await this.checkWake();
-      await this.advance(durationMs - msUntilWake);
+      await this.advanceTime(durationMs - msUntilWake);
     } else {
-      await this.advance(durationMs);
+      await this.advanceTime(durationMs);
     }
   }
 
@@ -70,7 +71,7 @@ export class NightSimulation {
   async waitForWake(leadMs: number) {
     const now = this.device.clock.now();
     const wakeAt = this.device.playback.session?.wake?.occurrence.wakeAt ?? now;
-    await this.wait(Math.max(0, wakeAt - leadMs - now));
+    await this.waitForDuration(Math.max(0, wakeAt - leadMs - now));
   }
 
   moveClock(offsetMs: number) {
@@ -78,11 +79,12 @@ export class NightSimulation {
     this.device.clock.move(offsetMs);
   }
 
-  stop(choice: 'keepWake' | 'skipWake' | 'cancel') {
+  stopSession(choice: 'keepWake' | 'skipWake' | 'cancel') {
     this.device.playback.requestStop();
-    const isAsked = this.device.playback.stopRequest !== null;
+    const isChoiceRequested = this.device.playback.stopRequest !== null;
     this.device.playback.resolveStopRequest(choice);
-    if (!isAsked || choice === 'skipWake') assert.equal(this.device.playback.phase, 'idle');
+    if (!isChoiceRequested || choice === 'skipWake')
+      assert.equal(this.device.playback.phase, 'idle');
   }
 
   saveMix(name: string) {
@@ -99,7 +101,7 @@ export class NightSimulation {
     void this.device.mixes.deleteMix(mix.id);
   }
 
-  async relaunch({ areReadsFailing = false } = {}) {
+  async relaunchApp({ areReadsFailing = false } = {}) {
     const { device } = this;
     device.forceQuit();
     device.storage.areReadsFailing = areReadsFailing;
@@ -125,14 +127,16 @@ export class NightSimulation {
 
   private async checkWake() {
     const wakeAt = this.device.playback.session?.wake?.occurrence.wakeAt;
-    await this.advance(SETTLING_MS);
+    await this.advanceTime(SETTLING_MS);
     // A time-zone change during the wait moves the wake.
     if (wakeAt === undefined || wakeAt > this.device.clock.now()) return;
-    if (assertWakeSounds(this.device)) this.checkedWakeCount += 1;
+    if (!canWakeSound(this.device)) return;
+    assertWakeSounds(this.device);
+    this.checkedWakeCount += 1;
   }
 
   /** Short steps come first, while ramps run. The long steps after them are late ticks. */
-  private async advance(durationMs: number) {
+  private async advanceTime(durationMs: number) {
     this.audio.shouldDropTick = () => ++this.tickCount % this.tickDeliveryInterval !== 0;
     const settlingMs = Math.min(durationMs, SETTLING_MS);
     this.runSteps(settlingMs, SECOND_MS);
