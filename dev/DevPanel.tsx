@@ -10,7 +10,7 @@ import { useAppContext } from '@/hooks/appContext';
 import { spacing } from '@/theme';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 
-import type { FakeAlarmMode } from './alarm.fake';
+import { FAKE_ALARM_MODES } from './alarm.fake';
 import { FAKE_BILLING_MODES } from './billing.fake';
 import type { DevControls } from './devControls';
 import { addSampleData } from './sampleData';
@@ -21,7 +21,6 @@ const CLOCK_STEPS_MS = {
   '+1 h': HOUR_MS,
   '+1 day': DAY_MS,
 };
-const ALARM_MODES: FakeAlarmMode[] = ['accept', 'deny', 'unsupported', 'error'];
 
 function readStatus({ alarmScheduler, billing, clock }: DevControls): {
   alarmMode: string;
@@ -88,7 +87,7 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactElement 
         </View>
         <SectionHeader title="System alarm" />
         <View style={styles.buttons}>
-          {ALARM_MODES.map((mode) =>
+          {FAKE_ALARM_MODES.map((mode) =>
             renderButton(mode, () => alarmScheduler.setMode(mode), mode === status.alarmMode),
           )}
         </View>

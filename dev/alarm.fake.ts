@@ -2,7 +2,9 @@ import { BACKSTOP_ALARM_ID, type AlarmScheduler } from '@/services/alarm/alarmSc
 import type { WakeNotice } from '@/services/alarm/wakeNotice';
 
 /** `error` grants the permission and fails to schedule. */
-export type FakeAlarmMode = 'accept' | 'deny' | 'unsupported' | 'error';
+export const FAKE_ALARM_MODES = ['accept', 'deny', 'unsupported', 'error'] as const;
+
+export type FakeAlarmMode = (typeof FAKE_ALARM_MODES)[number];
 
 export interface FakeAlarmScheduler extends AlarmScheduler {
   setMode(mode: FakeAlarmMode): void;
