@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { createClockTimeFormat, type ClockTimeSettings } from '@/utils/clockTimeFormat';
+import { formatClockTime, type ClockTimeSettings } from '@/utils/clockTimeFormat';
 
 import { useAppContext } from './appContext';
 
@@ -16,7 +16,7 @@ export function useClockTimeFormat(): ClockTimeFormat {
   const uses24HourClock = useSyncExternalStore(appState.subscribe, clock.uses24HourClock);
 
   return useMemo(() => {
-    const format = createClockTimeFormat({ timeZone, uses24HourClock });
-    return { timeZone, uses24HourClock, formatClockTime: (instant) => format.format(instant) };
+    const settings = { timeZone, uses24HourClock };
+    return { ...settings, formatClockTime: (instant) => formatClockTime(instant, settings) };
   }, [timeZone, uses24HourClock]);
 }

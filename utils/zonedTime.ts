@@ -1,19 +1,25 @@
+import { memoize } from './memoize';
 import { DAY_MS, SECOND_MS } from './time';
 
 // A wall time is a local date and time, encoded as if it were UTC, so that days are 24 hours long.
 
+const getWallTimeFormat = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    }),
+);
+
 /** Returns the wall time that clocks in `timeZone` show at `instant`, to the second. */
 export function convertToWallTime(instant: number, timeZone: string): number {
   // Hermes on iOS has an unreliable `formatToParts`, and may apply the user's own hour cycle.
-  const text = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    second: 'numeric',
-  }).format(instant);
+  const text = getWallTimeFormat(timeZone).format(instant);
   const [month = NaN, day, year = NaN, hour = NaN, minute, second] =
     text.match(/\d+/g)?.map(Number) ?? [];
   const hourOfDay = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
