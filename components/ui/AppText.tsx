@@ -6,7 +6,7 @@ import { colors, maxFontScales, typography, type ColorName, type TextVariant } f
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({
@@ -19,10 +19,14 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxFontScales[variant]}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
       {...textProps}
     />
   );
 }
 
 const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const alignStyles = StyleSheet.create({ center: { textAlign: 'center' } });

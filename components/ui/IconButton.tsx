@@ -31,11 +31,14 @@ export function IconButton({
   label,
   variant = 'plain',
   size = sizes.touchTarget,
-  iconSize = Math.round(size / 2),
-  color = ICON_COLORS[variant],
+  iconSize,
+  color,
   style,
   ...pressableProps
 }: IconButtonProps): ReactElement {
+  const glyph = (
+    <Icon name={icon} size={iconSize ?? size / 2} color={color ?? ICON_COLORS[variant]} />
+  );
   return (
     <AppPressable
       aria-label={label}
@@ -43,9 +46,11 @@ export function IconButton({
       pressedStyle={styles.pressed}
       {...pressableProps}
     >
-      <View style={[styles.circle, styles[variant], { width: size, height: size }]}>
-        <Icon name={icon} size={iconSize} color={color} />
-      </View>
+      {variant === 'plain' ? (
+        glyph
+      ) : (
+        <View style={[styles.circle, styles[variant], { width: size, height: size }]}>{glyph}</View>
+      )}
     </AppPressable>
   );
 }
@@ -60,7 +65,6 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.7, transform: [{ scale: 0.94 }] },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  plain: {},
   glass: { backgroundColor: colors.glassStrong },
   dark: { backgroundColor: colors.scrim },
   primary: { backgroundColor: colors.accent, boxShadow: shadows.accentGlow },
