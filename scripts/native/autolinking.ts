@@ -1,12 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  listModuleSources,
-  listPatchedSources,
-  PROJECT_ROOT,
-  runExpoCommand,
-} from './projectFiles';
+import { PROJECT_ROOT, runExpoCommand } from '../expoCommand';
+import { listModuleSources, listPatchedSources } from './projectFiles';
 
 type NativePlatform = 'android' | 'apple';
 

@@ -2,7 +2,7 @@ import { cpSync, existsSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { PROJECT_ROOT, runExpoCommand } from './projectFiles';
+import { PROJECT_ROOT, runExpoCommand } from '../expoCommand';
 
 const COPIED_PATHS = ['package.json', 'app.config.ts', 'plugins'];
 const LINKED_DIRECTORIES = ['assets', 'modules', 'node_modules'];

@@ -1,8 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+import { PROJECT_ROOT } from '../expoCommand';
 
 /** Returns absolute paths. */
 export function listModuleSources(extension: '.kt' | '.swift'): string[] {
@@ -19,19 +18,4 @@ export function listPatchedSources(extension: '.kt' | '.swift'): string[] {
     .flatMap((patch) => readFileSync(path.join(patchesDirectory, patch), 'utf8').split('\n'))
     .filter((line) => line.startsWith('+++ b/') && line.endsWith(extension))
     .map((line) => path.join(PROJECT_ROOT, line.slice('+++ b/'.length)));
-}
-
-/** Runs a command of the `expo` package offline and returns its standard output. */
-export function runExpoCommand(
-  binary: 'cli' | 'autolinking',
-  commandArguments: string[],
-  workingDirectory: string,
-): string {
-  const binaryPath = path.join(PROJECT_ROOT, 'node_modules/expo/bin', binary);
-  return execFileSync(process.execPath, [binaryPath, ...commandArguments], {
-    cwd: workingDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
 }

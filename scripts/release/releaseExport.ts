@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+
+import { runExpoCommand } from '../expoCommand';
 
 const OUTPUT_DIRECTORY = 'dist/release';
 const PLATFORMS = ['android', 'ios'] as const;
@@ -32,11 +33,13 @@ function getFileBytes(file: string): number {
 /** Exports the production entry for Android and iOS, as Hermes bytecode. */
 export function exportReleaseBundles(): ReleaseBundle[] {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  execFileSync(
-    'npx',
-    ['expo', 'export', ...platformArguments, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-    { stdio: ['ignore', 'ignore', 'inherit'], env: { ...process.env, EXPO_OFFLINE: '1' } },
-  );
+  runExpoCommand('cli', [
+    'export',
+    ...platformArguments,
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ]);
 
   const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
   return PLATFORMS.map((platform) => {
