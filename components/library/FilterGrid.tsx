@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ArtworkCard } from '@/components/scenes/ArtworkCard';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SOUND_FILTERS } from '@/domain/soundSearch';
 import { sizes, spacing } from '@/theme';
 
-import { ArtworkCard } from './ArtworkCard';
 import type { FilterPickerProps } from './FilterStrip';
 import { FILTER_COLORS, FILTER_ICONS, getFilterName, isFamilyFilter } from './soundFilters';
 
@@ -33,7 +33,7 @@ export const FilterGrid = memo(function FilterGrid({
               role="radio"
               aria-label={name}
               aria-checked={filter === value}
-              sceneId={isFamily ? filter : undefined}
+              family={isFamily ? filter : undefined}
               isHighlighted={filter === value}
               onPress={() => onChange(filter)}
               style={[

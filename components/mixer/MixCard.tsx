@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ArtworkCard } from '@/components/library/ArtworkCard';
+import { ArtworkCard } from '@/components/scenes/ArtworkCard';
 import { AppText } from '@/components/ui/AppText';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Icon } from '@/components/ui/Icon';
@@ -45,7 +45,7 @@ export const MixCard = memo(function MixCard({ mix, onOpenMenu }: MixCardProps):
       <ArtworkCard
         aria-label={t(isPlaying ? 'mixer.card.pause' : 'mixer.card.play', { name })}
         accessibilityHint={caption}
-        sceneId={sounds[0]?.family}
+        family={sounds[0]?.family}
         isHighlighted={isPlaying}
         onPress={() => (isPlaying ? pause() : playMix(mix))}
         onLongPress={onOpenMenu && (() => onOpenMenu(mix))}

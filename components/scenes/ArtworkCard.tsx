@@ -1,31 +1,30 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 
-import type { SceneId } from '@/components/scenes/sceneId';
-import { SceneThumbnail } from '@/components/scenes/SceneThumbnail';
 import { AppPressable, type AppPressableProps } from '@/components/ui/AppPressable';
+import type { SoundFamily } from '@/domain/sound';
 import { colors, radii } from '@/theme';
 
+import { THUMBNAIL_FILES } from './thumbnailFiles';
+
 interface ArtworkCardProps extends Omit<AppPressableProps, 'children'> {
-  /** Without a scene, the card is plain. */
-  sceneId?: SceneId;
+  /** Without a family, the card is plain. */
+  family?: SoundFamily;
   isHighlighted: boolean;
   children: ReactElement;
 }
 
+/** The artwork is a bitmap, since a list of vector scenes would hold thousands of shapes. */
 export function ArtworkCard({
-  sceneId,
+  family,
   isHighlighted,
   style,
   children,
   ...pressableProps
 }: ArtworkCardProps): ReactElement {
-  // A scene has many shapes, so it is drawn after the screen has appeared.
-  const deferredSceneId = useDeferredValue<SceneId | null>(sceneId ?? null, null);
-
   return (
     <AppPressable style={[styles.card, style]} {...pressableProps}>
-      {deferredSceneId && <SceneThumbnail sceneId={deferredSceneId} />}
+      {family && <Image aria-hidden source={THUMBNAIL_FILES[family]} style={styles.artwork} />}
       {children}
       <View style={[StyleSheet.absoluteFill, styles.border, isHighlighted && styles.highlighted]} />
     </AppPressable>
@@ -34,6 +33,7 @@ export function ArtworkCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.raised },
+  artwork: { position: 'absolute', width: '100%', height: '100%', top: 0, left: 0 },
   border: {
     borderRadius: radii.card,
     borderWidth: 1,
