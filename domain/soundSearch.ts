@@ -1,3 +1,5 @@
+import { memoize } from '@/utils/memoize';
+
 import { SOUND_FAMILIES, type Sound, type SoundFamily } from './sound';
 
 export const SOUND_FILTERS = ['all', 'favorites', ...SOUND_FAMILIES] as const;
@@ -28,6 +30,8 @@ function foldText(text: string): string {
     .replace(APOSTROPHES, '');
 }
 
+const foldSoundText = memoize(foldText);
+
 /**
  * Groups by family the sounds whose name or family name contains every word of `query`.
  * The unfiltered library repeats the favorites in a first group. Empty groups are omitted.
@@ -40,7 +44,7 @@ export function searchSounds(sounds: Sound[], search: SoundSearch): SoundGroup[]
     const familyName = getFamilyName(family);
     const matches = sounds.filter((sound) => {
       if (sound.family !== family) return false;
-      const searchableText = foldText(`${sound.name} ${familyName}`);
+      const searchableText = foldSoundText(`${sound.name} ${familyName}`);
       return queryWords.every((word) => searchableText.includes(word));
     });
     return { id: family, sounds: matches };

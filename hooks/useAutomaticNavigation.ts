@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAppContext } from './appContext';
+import { useBlockedPlayback } from './useBlockedPlayback';
 
 /** Opens the paywall on an expired launch or a blocked Play, and Now Playing from a wake notice. */
 export function useAutomaticNavigation(): void {
@@ -12,11 +13,9 @@ export function useAutomaticNavigation(): void {
     const { entitlementStore, playbackStore } = stores;
     const isIdle = playbackStore.getState().session === null;
     if (isIdle && entitlementStore.getState().status === 'expired') router.navigate('/paywall');
-
-    return playbackStore.subscribe(({ blockedCount }, previous) => {
-      if (blockedCount > previous.blockedCount) router.navigate('/paywall');
-    });
   }, [router, stores]);
+
+  useBlockedPlayback(() => router.navigate('/paywall'));
 
   useEffect(
     () =>

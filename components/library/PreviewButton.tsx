@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import type { Sound } from '@/domain/sound';
+import { usePlayback } from '@/hooks/useStores';
 
 import type { PreviewControls } from './usePreview';
 
@@ -13,13 +14,13 @@ const PROGRESS_INTERVAL_MS = 100;
 
 interface PreviewButtonProps {
   sound: Sound;
-  isPreviewing: boolean;
   preview: PreviewControls;
 }
 
-export function PreviewButton({ sound, isPreviewing, preview }: PreviewButtonProps): ReactElement {
+export function PreviewButton({ sound, preview }: PreviewButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { name } = sound;
+  const { id, name } = sound;
+  const isPreviewing = usePlayback((state) => state.previewSoundId === id);
   return (
     <View>
       <IconButton
@@ -27,7 +28,7 @@ export function PreviewButton({ sound, isPreviewing, preview }: PreviewButtonPro
         label={t(isPreviewing ? 'library.row.stopPreview' : 'library.row.preview', { name })}
         variant="glass"
         size={ROW_BUTTON_SIZE}
-        onPress={() => preview.togglePreview(sound.id)}
+        onPress={() => preview.togglePreview(id)}
       />
       {isPreviewing && <PreviewRing getProgress={preview.getProgress} />}
     </View>

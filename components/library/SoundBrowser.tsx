@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { sizes } from '@/theme';
 import { FilterGrid } from './FilterGrid';
 import { FilterStrip } from './FilterStrip';
 import { SoundList } from './SoundList';
-import type { SoundActions } from './SoundRow';
+import type { SoundActions } from './soundActions';
 
 interface SoundBrowserProps {
   actions: SoundActions;
@@ -31,8 +31,7 @@ export const SoundBrowser = memo(function SoundBrowser({
   const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SoundFilter>('all');
-  // A keystroke appears in the field before the list renders its results.
-  const listQuery = useDeferredValue(query.trim());
+  const listQuery = query.trim();
   const FilterPicker = hasTwoPanes ? FilterGrid : FilterStrip;
   // Above the keyboard, the strip would leave no room for results. An active filter stays visible.
   const isCramped = !hasTwoPanes && (isCompactHeight || hasLargeText);

@@ -9,7 +9,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { SoundBrowser } from './SoundBrowser';
 import { SoundMenu } from './SoundMenu';
-import type { SoundActions } from './SoundRow';
+import type { SoundActions } from './soundActions';
 import { usePreview } from './usePreview';
 
 export function SoundLibrary(): ReactElement {

@@ -1,24 +1,24 @@
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SOUNDS } from '@/data/soundCatalog';
-import type { Sound } from '@/domain/sound';
-import { searchSounds, type SoundFilter, type SoundGroup } from '@/domain/soundSearch';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { searchSounds, type SoundFilter } from '@/domain/soundSearch';
 import { usePreferences } from '@/hooks/useStores';
 import { sizes, spacing } from '@/theme';
 
 import { NoSoundsState } from './NoSoundsState';
+import type { SoundActions } from './soundActions';
 import { getFilterName } from './soundFilters';
-import { SoundRow, type SoundActions } from './SoundRow';
+import { createSoundListItems, type SoundListItem } from './soundListItems';
+import { SoundRow } from './SoundRow';
 
 /** Keeps the rows under the finger still when a favorite is inserted above them. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
-type ListItem =
-  { kind: 'header'; key: string; group: SoundGroup } | { kind: 'sound'; key: string; sound: Sound };
+/** About the rows that fit on a phone. */
+const FIRST_SCREEN_ROW_COUNT = 6;
 
 interface SoundListProps {
   query: string;
@@ -26,17 +26,6 @@ interface SoundListProps {
   actions: SoundActions;
   onQueryChange: (query: string) => void;
   onFilterChange: (filter: SoundFilter) => void;
-}
-
-function createListItems(group: SoundGroup): ListItem[] {
-  return [
-    { kind: 'header', key: group.id, group },
-    ...group.sounds.map((sound): ListItem => ({
-      kind: 'sound',
-      key: `${group.id}/${sound.id}`,
-      sound,
-    })),
-  ];
 }
 
 export const SoundList = memo(function SoundList({
@@ -47,19 +36,22 @@ export const SoundList = memo(function SoundList({
   onFilterChange,
 }: SoundListProps): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const favoriteSoundIds = usePreferences((state) => state.favoriteSoundIds);
-  const listRef = useRef<FlatList<ListItem>>(null);
-  const isSearching = query !== '';
+  const listRef = useRef<FlatList<SoundListItem>>(null);
+  // The scroll anchor returns one render after a search ends, or it would keep an old row in view.
+  const wasSearching = useDeferredValue(query !== '');
+  const isAnchored = query === '' && !wasSearching;
 
   const items = useMemo(
     () =>
-      searchSounds(SOUNDS, {
-        query,
-        filter,
-        favoriteSoundIds,
-        getFamilyName: (family) => getFilterName(family, t),
-      }).flatMap(createListItems),
+      createSoundListItems(
+        searchSounds(SOUNDS, {
+          query,
+          filter,
+          favoriteSoundIds,
+          getFamilyName: (family) => getFilterName(family, t),
+        }),
+      ),
     [favoriteSoundIds, filter, query, t],
   );
 
@@ -67,26 +59,14 @@ export const SoundList = memo(function SoundList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    if (item.kind === 'header') {
-      const title = getFilterName(item.group.id, t);
-      const soundCount = item.group.sounds.length;
-      return <SectionHeader title={t('library.sectionTitle', { title, soundCount })} />;
-    }
+  function renderItem({ item, index }: ListRenderItemInfo<SoundListItem>): ReactElement {
     return (
-      <SoundRow
-        sound={item.sound}
-        isFavorite={favoriteSoundIds.includes(item.sound.id)}
-        isStacked={hasLargeText}
-        actions={actions}
-      />
+      <SoundListCell item={item} isUrgent={index < FIRST_SCREEN_ROW_COUNT} actions={actions} />
     );
   }
 
   return (
     <FlatList
-      // A new list starts at the top, where the scroll anchor would keep an old row in view.
-      key={String(isSearching)}
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -98,10 +78,10 @@ export const SoundList = memo(function SoundList({
           onClearFilter={() => onFilterChange('all')}
         />
       }
-      initialNumToRender={8}
+      initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={6}
       windowSize={3}
-      maintainVisibleContentPosition={isSearching ? undefined : SCROLL_ANCHOR}
+      maintainVisibleContentPosition={isAnchored ? SCROLL_ANCHOR : undefined}
       automaticallyAdjustKeyboardInsets
       indicatorStyle="white"
       keyboardDismissMode="on-drag"
@@ -110,6 +90,32 @@ export const SoundList = memo(function SoundList({
     />
   );
 });
+
+interface SoundListCellProps {
+  item: SoundListItem;
+  /** A cell that is not urgent shows a new `item` only after the first screen has been drawn. */
+  isUrgent: boolean;
+  actions: SoundActions;
+}
+
+function SoundListCell({ item, isUrgent, actions }: SoundListCellProps): ReactElement {
+  const { t } = useTranslation();
+  const deferredItem = useDeferredValue(item);
+  const { sound, firstOfGroup: group } = isUrgent ? item : deferredItem;
+  return (
+    <>
+      {group && (
+        <SectionHeader
+          title={t('library.sectionTitle', {
+            title: getFilterName(group.id, t),
+            soundCount: group.sounds.length,
+          })}
+        />
+      )}
+      <SoundRow sound={sound} actions={actions} />
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenPadding, paddingBottom: spacing.lg },

@@ -5,7 +5,7 @@ import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import type { Sound } from '@/domain/sound';
 import { usePreferences } from '@/hooks/useStores';
 
-import type { SoundActions } from './SoundRow';
+import type { SoundActions } from './soundActions';
 
 interface SoundMenuProps {
   /** Null closes the menu. */

@@ -1,13 +1,14 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { MAX_LAYER_COUNT } from '@/domain/mix';
 import { useAppContext } from '@/hooks/appContext';
+import { useBlockedPlayback } from '@/hooks/useBlockedPlayback';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { SoundBrowser } from './SoundBrowser';
-import type { SoundActions } from './SoundRow';
+import type { SoundActions } from './soundActions';
 import { usePreview } from './usePreview';
 
 interface SoundPickerSheetProps {
@@ -30,13 +31,7 @@ export function SoundPickerSheet({ visible, onClose }: SoundPickerSheetProps): R
   }, [onClose, playbackStore]);
 
   // A blocked layer or preview opens the paywall, which the sheet would cover.
-  useEffect(
-    () =>
-      playbackStore.subscribe(({ blockedCount }, previous) => {
-        if (blockedCount > previous.blockedCount) closePicker();
-      }),
-    [closePicker, playbackStore],
-  );
+  useBlockedPlayback(closePicker);
 
   const actions = useMemo(
     (): SoundActions => ({

@@ -1,35 +1,22 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { GlassCard } from '@/components/ui/GlassCard';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import type { Sound } from '@/domain/sound';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePlayback } from '@/hooks/useStores';
-import { getDraftLayers, isSounding, type PlaybackData } from '@/stores/playback/playbackState';
+import { isSounding, type PlaybackData } from '@/stores/playback/playbackState';
 import { applyOpacity, colors, familyColors, spacing } from '@/theme';
 
-import { PreviewButton, ROW_BUTTON_SIZE } from './PreviewButton';
-import type { PreviewControls } from './usePreview';
-
-/** Must keep its identity between renders, or every row renders again. */
-export interface SoundActions {
-  preview: PreviewControls;
-  onAdd(sound: Sound): void;
-  /** Without it, pressing the row calls `onAdd`. */
-  onPlay?(sound: Sound): void;
-  onOpenMenu?(sound: Sound): void;
-  onToggleFavorite?(sound: Sound): void;
-}
+import type { SoundActions } from './soundActions';
+import { SoundRowButtons } from './SoundRowButtons';
 
 interface SoundRowProps {
   sound: Sound;
-  isFavorite: boolean;
-  /** Puts the buttons below the name, for large text. */
-  isStacked: boolean;
   actions: SoundActions;
 }
 
@@ -40,19 +27,14 @@ function getSoundStatus(state: PlaybackData, soundId: string): 'previewing' | 'p
   return layer && !layer.muted ? 'playing' : null;
 }
 
-export const SoundRow = memo(function SoundRow({
-  sound,
-  isFavorite,
-  isStacked,
-  actions,
-}: SoundRowProps): ReactElement {
+export const SoundRow = memo(function SoundRow({ sound, actions }: SoundRowProps): ReactElement {
   const { t } = useTranslation();
   const { id, name, family } = sound;
-  const { preview, onAdd, onPlay, onOpenMenu, onToggleFavorite } = actions;
+  const { onAdd, onPlay, onOpenMenu } = actions;
+  const isStacked = useHasLargeText();
   const status = usePlayback((state) => getSoundStatus(state, id));
-  const isInMix = usePlayback((state) =>
-    getDraftLayers(state).some((layer) => layer.soundId === id),
-  );
+  // A search changes `sound`. The buttons look alike in every row, so they follow the name.
+  const buttonSound = useDeferredValue(sound);
   const isPlaying = status === 'playing';
   const familyName = t(`common.families.${family}`);
   const caption = status ? t(`library.row.${status}`, { family: familyName }) : familyName;
@@ -79,26 +61,7 @@ export const SoundRow = memo(function SoundRow({
             </AppText>
           </View>
         </AppPressable>
-        <View style={[styles.row, styles.buttons, isStacked && styles.stackedButtons]}>
-          {onToggleFavorite && (
-            <IconButton
-              icon={isFavorite ? 'heart' : 'heart-outline'}
-              label={t(isFavorite ? 'library.row.unfavorite' : 'library.row.favorite', { name })}
-              iconSize={19}
-              color={isFavorite ? colors.wake : colors.textMuted}
-              onPress={() => onToggleFavorite(sound)}
-            />
-          )}
-          <PreviewButton sound={sound} isPreviewing={status === 'previewing'} preview={preview} />
-          <IconButton
-            icon={isInMix ? 'check' : 'plus'}
-            label={t(isInMix ? 'library.row.added' : 'library.row.add', { name })}
-            variant="glass"
-            size={ROW_BUTTON_SIZE}
-            color={isInMix ? colors.accentLight : colors.text}
-            onPress={() => onAdd(sound)}
-          />
-        </View>
+        <SoundRowButtons sound={buttonSound} actions={actions} />
       </View>
       {sound.attribution ? (
         <AppText variant="footnote" color="textSecondary" style={styles.attribution}>
@@ -114,8 +77,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { gap: 10, paddingVertical: 11, paddingLeft: 11 },
-  buttons: { justifyContent: 'flex-end', paddingRight: spacing.sm },
-  stackedButtons: { gap: spacing.sm, paddingBottom: spacing.sm },
   attribution: {
     marginHorizontal: spacing.lg,
     paddingVertical: 10,

@@ -10,7 +10,7 @@ function selectFilter(app: AppPage, name: string) {
   return app.page.getByRole('radio', { name, exact: true }).click();
 }
 
-function search(app: AppPage, query: string) {
+function typeQuery(app: AppPage, query: string) {
   return app.page.getByRole('searchbox', { name: 'Search sounds' }).fill(query);
 }
 
@@ -31,7 +31,7 @@ export const LIBRARY_STATES: ScreenState[] = [
     openOptions,
     async enter(app) {
       for (const name of ['Distant Thunder', 'Slow Swell', 'Box Fan']) {
-        await search(app, name);
+        await typeQuery(app, name);
         await app.getButton(`Add ${name} to favorites`).click();
       }
       await app.getButton('Clear search').click();
@@ -45,12 +45,12 @@ export const LIBRARY_STATES: ScreenState[] = [
   {
     name: 'library-search-results',
     openOptions,
-    enter: (app) => search(app, 'night'),
+    enter: (app) => typeQuery(app, 'night'),
   },
   {
     name: 'library-no-match',
     openOptions,
-    enter: (app) => search(app, 'trombone'),
+    enter: (app) => typeQuery(app, 'trombone'),
   },
   {
     name: 'library-previewing',
