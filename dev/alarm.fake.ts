@@ -1,5 +1,4 @@
 import { BACKSTOP_ALARM_ID, type AlarmScheduler } from '@/services/alarm/alarmScheduler';
-import type { WakeNotice } from '@/services/alarm/wakeNotice';
 
 /** `error` grants the permission and fails to schedule. */
 export const FAKE_ALARM_MODES = ['accept', 'deny', 'unsupported', 'error'] as const;
@@ -34,32 +33,5 @@ export function createFakeAlarmScheduler(): FakeAlarmScheduler {
     },
     getMode: () => mode,
     getScheduledTimes: () => [...timesById.values()],
-  };
-}
-
-export interface FakeWakeNotice extends WakeNotice {
-  getScheduledTime(): number | null;
-  /** Simulates a tap on the notification. */
-  emitOpen(): void;
-}
-
-export function createFakeWakeNotice(): FakeWakeNotice {
-  let scheduledTimeMs: number | null = null;
-  const listeners = new Set<() => void>();
-
-  return {
-    requestPermission: () => Promise.resolve(),
-    async schedule(timeMs) {
-      scheduledTimeMs = timeMs;
-    },
-    async cancel() {
-      scheduledTimeMs = null;
-    },
-    onOpen(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    getScheduledTime: () => scheduledTimeMs,
-    emitOpen: () => listeners.forEach((listener) => listener()),
   };
 }

@@ -3,18 +3,18 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { createElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 
 import { registerApp } from '@/bootstrap/registerApp';
 import { systemAppState } from '@/services/appState/systemAppState';
 import { createSystemClock } from '@/services/clock/systemClock';
 
-import { createFakeAlarmScheduler, createFakeWakeNotice } from './alarm.fake';
+import { createFakeAlarmScheduler } from './alarm.fake';
 import { createFakeBilling } from './billing.fake';
 import { createMovableClock } from './clock.fake';
 import { DevPanel } from './DevPanel';
 import { createFakeDisplay } from './display.fake';
 import { createFakeSecureStorage } from './secureStorage.fake';
+import { createFakeWakeNotice } from './wakeNotice.fake';
 
 const {
   alarmMode = 'accept',
@@ -30,9 +30,6 @@ const controls = {
 clock.move(clockOffsetMs);
 controls.alarmScheduler.setMode(alarmMode);
 controls.billing.setMode(billingMode);
-
-// As on a phone, where this is the default, inactive tabs leave the view hierarchy.
-enableScreens();
 
 registerApp(
   {

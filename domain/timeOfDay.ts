@@ -1,7 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 
-import { parseTimeOfDay } from './wake';
-
 // Every `time` in this file has the form "HH:mm".
 
 interface TimeOfDayDigits {
@@ -9,6 +7,11 @@ interface TimeOfDayDigits {
   minute: string;
   /** Null on a 24-hour clock. */
   period: 'am' | 'pm' | null;
+}
+
+/** Converts "HH:mm" to milliseconds after midnight. */
+export function parseTimeOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
 }
 
 /** Converts a wall time, or milliseconds after midnight, to "HH:mm". Days wrap around. */

@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { convertToInstants, convertToWallTime } from '@/utils/zonedTime';
 
+import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay';
+
 export const WAKE_STYLES = ['birdsong', 'louder', 'none'] as const;
 const WAKE_WINDOW_MS = 20 * MINUTE_MS;
 const MAX_SKIPPED_WAKE_AGE_MS = 3 * HOUR_MS;
@@ -30,11 +32,6 @@ export const DEFAULT_WAKE: WakeSetting = {
   style: 'birdsong',
   backstopEnabled: false,
 };
-
-/** Converts "HH:mm" to milliseconds after midnight. */
-export function parseTimeOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
-}
 
 /** Returns the first occurrence of `time` ("HH:mm") after `now`. */
 export function findNextOccurrence(time: string, timeZone: string, now: number): WakeOccurrence {
@@ -72,7 +69,7 @@ export function moveOccurrence(
   if (movedAt <= now && now - movedAt <= MAX_SKIPPED_WAKE_AGE_MS) {
     return { wakeAt: now + MINUTE_MS, wallTime, timeZone };
   }
-  return findNextOccurrence(new Date(wallTime).toISOString().slice(11, 16), timeZone, now);
+  return findNextOccurrence(formatTimeOfDay(wallTime), timeZone, now);
 }
 
 /** The window begins 20 minutes before `wakeAt`, or at once if less time remains. */

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { SceneId } from './sceneId';
+import { motion } from '@/theme';
 
-const FADE_DURATION_MS = 900;
+import type { SceneId } from './sceneId';
 
 interface Entry {
   key: number;
@@ -29,7 +29,7 @@ function FadeInView({ entry, onFadeEnd, children }: FadeInViewProps): ReactEleme
       return;
     }
     opacity.set(
-      withTiming(1, { duration: FADE_DURATION_MS }, (isFinished) => {
+      withTiming(1, { duration: motion.crossFadeMs }, (isFinished) => {
         if (isFinished) {
           scheduleOnRN(onFadeEnd, key);
         }

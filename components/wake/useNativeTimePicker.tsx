@@ -2,8 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { formatTimeOfDay } from '@/domain/timeOfDay';
-import { parseTimeOfDay } from '@/domain/wake';
+import { formatTimeOfDay, parseTimeOfDay } from '@/domain/timeOfDay';
 import { useClockTimeFormat } from '@/hooks/useClockTimeFormat';
 
 // The picker edits a date. In UTC, every time of day exists exactly once.

@@ -1,5 +1,5 @@
 import { loadStores } from '@/bootstrap/loadStores';
-import { createFakeAlarmScheduler, createFakeWakeNotice } from '@/dev/alarm.fake';
+import { createFakeAlarmScheduler } from '@/dev/alarm.fake';
 import { createFakeAppState } from '@/dev/appState.fake';
 import { FakeNativeAudio } from '@/dev/audio.fake';
 import { createFakeBilling } from '@/dev/billing.fake';
@@ -7,6 +7,7 @@ import { createMovableClock } from '@/dev/clock.fake';
 import { createFakeDisplay } from '@/dev/display.fake';
 import { createFakeSecureStorage } from '@/dev/secureStorage.fake';
 import { createFakeStorage } from '@/dev/storage.fake';
+import { createFakeWakeNotice } from '@/dev/wakeNotice.fake';
 import type { AppStores } from '@/stores/appStores';
 import { SECOND_MS } from '@/utils/time';
 
