@@ -1,32 +1,31 @@
-import { router } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
+import { useTabsWithTriggers } from 'expo-router/ui';
 import type { ReactElement } from 'react';
 
-import { NavigationBar } from '@/components/navigation/NavigationBar';
-import { useLayout } from '@/hooks/useLayout';
-import { usePrefetchedRoutes } from '@/hooks/usePrefetchedRoutes';
+import { TABS } from '@/components/navigation/tabs';
+import { TabView } from '@/components/navigation/TabView';
+import { usePrefetchedTabs } from '@/components/navigation/usePrefetchedTabs';
+import { BedtimeSheets } from '@/components/player/BedtimeSheets';
 
-const OTHER_TABS = ['/library', '/mixer', '/log', '/settings'];
+const TRIGGERS = TABS.map(({ name, href }) => ({ type: 'internal' as const, name, href }));
 
 export default function TabsLayout(): ReactElement {
-  const { hasRail } = useLayout();
-  usePrefetchedRoutes(OTHER_TABS);
+  const { state, descriptors, navigation, NavigationContent } = useTabsWithTriggers({
+    triggers: TRIGGERS,
+  });
+  usePrefetchedTabs(state.routes.map(({ name }) => name));
 
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
-      tabBar={({ state }) => (
-        <NavigationBar
-          activeRoute={state.routes[state.index]?.name ?? 'index'}
-          onSelect={(route) => router.navigate(route === 'index' ? '/' : `/${route}`)}
+    <NavigationContent>
+      <BedtimeSheets>
+        <TabView
+          screens={state.routes.map(({ key, name }) => ({
+            name,
+            content: descriptors[key]?.render(),
+          }))}
+          focusedName={state.routes[state.index]?.name ?? 'index'}
+          onNavigate={(name) => navigation.dispatchSync({ type: 'JUMP_TO', payload: { name } })}
         />
-      )}
-    >
-      <Tabs.Screen name="index" />
-      <Tabs.Screen name="library" />
-      <Tabs.Screen name="mixer" />
-      <Tabs.Screen name="log" />
-      <Tabs.Screen name="settings" />
-    </Tabs>
+      </BedtimeSheets>
+    </NavigationContent>
   );
 }

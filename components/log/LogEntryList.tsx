@@ -50,7 +50,7 @@ export function LogEntryList({
       ListEmptyComponent={EmptyLog}
       ListFooterComponent={footer}
       initialNumToRender={INITIAL_CELL_COUNT}
-      windowSize={5}
+      windowSize={3}
       stickySectionHeadersEnabled={false}
       indicatorStyle="white"
       contentContainerStyle={[styles.content, contentStyle]}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import {
   computeWeekTotals,
@@ -12,7 +12,8 @@ import { useSessionLog } from '@/hooks/useStores';
 
 /** `nights` holds every retained session, including any that is too old for `weekTotals`. */
 export function useNights(timeZone: string): { nights: Night[]; weekTotals: NightTotal[] } {
-  const entries = useSessionLog((state) => state.entries);
+  // Play adds an entry, and must not wait for the log to render.
+  const entries = useDeferredValue(useSessionLog((state) => state.entries));
   const currentMinute = useCurrentMinute();
   const currentDate = useMemo(
     () => getNightDate(currentMinute, timeZone),

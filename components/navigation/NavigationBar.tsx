@@ -7,24 +7,16 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, sizes, spacing, type IconName } from '@/theme';
 
-const TABS = [
-  { route: 'index', icon: 'weather-night' },
-  { route: 'library', icon: 'waveform' },
-  { route: 'mixer', icon: 'tune-vertical-variant' },
-  { route: 'log', icon: 'chart-box-outline' },
-  { route: 'settings', icon: 'cog-outline' },
-] as const;
+import { TABS, type TabName } from './tabs';
 
 interface NavigationBarProps {
-  /** The name of a route in app/(tabs)/. */
-  activeRoute: string;
-  onSelect: (route: (typeof TABS)[number]['route']) => void;
+  selectedName: string;
+  onSelect: (name: TabName) => void;
 }
 
-export function NavigationBar({ activeRoute, onSelect }: NavigationBarProps): ReactElement {
-  const { t } = useTranslation();
+export function NavigationBar({ selectedName, onSelect }: NavigationBarProps): ReactElement {
   const { hasRail } = useLayout();
   const insets = useSafeAreaInsets();
   const containerStyle = hasRail
@@ -41,27 +33,44 @@ export function NavigationBar({ activeRoute, onSelect }: NavigationBarProps): Re
 
   return (
     <View role="tablist" style={containerStyle}>
-      {TABS.map(({ route, icon }) => {
-        const isActive = route === activeRoute;
-        const color = isActive ? 'accentLight' : 'textMuted';
-        const label = t(`common.tabs.${route}`);
-        return (
-          <AppPressable
-            key={route}
-            role="tab"
-            aria-label={label}
-            aria-selected={isActive}
-            onPress={() => onSelect(route)}
-            style={[styles.tab, hasRail && styles.railTab]}
-          >
-            <Icon name={icon} color={colors[color]} />
-            <AppText variant="tab" color={color} numberOfLines={1}>
-              {label}
-            </AppText>
-          </AppPressable>
-        );
-      })}
+      {TABS.map(({ name, icon }) => (
+        <TabButton
+          key={name}
+          name={name}
+          icon={icon}
+          isSelected={name === selectedName}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabButtonProps {
+  name: TabName;
+  icon: IconName;
+  isSelected: boolean;
+  onSelect: (name: TabName) => void;
+}
+
+function TabButton({ name, icon, isSelected, onSelect }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { hasRail } = useLayout();
+  const color = isSelected ? 'accentLight' : 'textMuted';
+  const label = t(`common.tabs.${name}`);
+  return (
+    <AppPressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, hasRail && styles.railTab]}
+    >
+      <Icon name={icon} color={colors[color]} />
+      <AppText variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+    </AppPressable>
   );
 }
 

@@ -9,19 +9,16 @@ import { WakeChip } from '@/components/wake/WakeChip';
 import { useRowItemStyle } from '@/hooks/useRowItemStyle';
 import { spacing } from '@/theme';
 
+import { useOpenSheet } from './BedtimeSheets';
 import { LastNightButton } from './LastNightButton';
 import { MasterVolume } from './MasterVolume';
 import { PlaybackNotice } from './PlaybackNotice';
 import { PlayerCard } from './PlayerCard';
 
-interface PlayerControlsProps {
-  onEditTimer: () => void;
-  onEditWake: () => void;
-}
-
-export function PlayerControls({ onEditTimer, onEditWake }: PlayerControlsProps): ReactElement {
+export function PlayerControls(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const openSheet = useOpenSheet();
   const buttonStyle = [styles.button, useRowItemStyle(1)];
 
   return (
@@ -29,8 +26,8 @@ export function PlayerControls({ onEditTimer, onEditWake }: PlayerControlsProps)
       <PlaybackNotice />
       <PlayerCard />
       <View style={styles.row}>
-        <TimerChip onPress={onEditTimer} />
-        <WakeChip onPress={onEditWake} />
+        <TimerChip onPress={() => openSheet('timer')} />
+        <WakeChip onPress={() => openSheet('wake')} />
       </View>
       <MasterVolume />
       <View style={styles.row}>

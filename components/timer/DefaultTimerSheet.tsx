@@ -13,24 +13,20 @@ import { TimerEditor } from './TimerEditor';
 export function DefaultTimerSheet({ visible, onClose }: ModalControlProps): ReactElement {
   const { t } = useTranslation();
   const updatePreferences = usePreferences((state) => state.update);
-  const { draft, editDraft, discardDraft } = useDraft(
+  const { draft, editDraft, closeDraft } = useDraft(
     usePreferences((state) => state.defaultTimer),
+    onClose,
   );
-
-  function closeSheet(): void {
-    discardDraft();
-    onClose();
-  }
 
   function saveDraft(): void {
     updatePreferences({ defaultTimer: draft });
-    closeSheet();
+    closeDraft();
   }
 
   return (
     <Sheet
       visible={visible}
-      onClose={closeSheet}
+      onClose={closeDraft}
       title={t('timer.defaultTitle')}
       footer={<Button label={t('common.save')} onPress={saveDraft} />}
     >

@@ -14,22 +14,18 @@ import { useActiveTimer } from './useActiveTimer';
 export function TimerSheet({ visible, onClose }: ModalControlProps): ReactElement {
   const { t } = useTranslation();
   const saveTimer = usePlayback((state) => state.saveTimer);
-  const { draft, editDraft, discardDraft } = useDraft(useActiveTimer());
-
-  function closeSheet(): void {
-    discardDraft();
-    onClose();
-  }
+  const { draft, editDraft, closeDraft } = useDraft(useActiveTimer(), onClose);
 
   function saveDraft(): void {
     saveTimer(draft);
-    closeSheet();
+    closeDraft();
   }
 
   return (
     <Sheet
+      prerendered
       visible={visible}
-      onClose={closeSheet}
+      onClose={closeDraft}
       title={t('timer.title')}
       footer={<Button label={t('common.save')} onPress={saveDraft} />}
     >

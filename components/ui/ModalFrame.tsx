@@ -14,12 +14,14 @@ export interface ModalControlProps {
   onHidden?: () => void;
 }
 
-interface ModalFrameProps extends ModalControlProps {
+export interface ModalFrameProps extends ModalControlProps {
   /** The accessible name. */
   label: string;
   placement: 'bottom' | 'center';
   /** Defaults to `onClose`. */
   onBackdropPress?: () => void;
+  /** Pass false to cover only the parent view, without a native modal. */
+  coverScreen?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function ModalFrame({
   label,
   placement,
   onBackdropPress = onClose,
+  coverScreen = true,
   children,
 }: ModalFrameProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -39,6 +42,9 @@ export function ModalFrame({
   return (
     <Modal
       aria-label={label}
+      // A native modal has these semantics by itself.
+      {...(!coverScreen && { role: 'dialog', 'aria-modal': true })}
+      coverScreen={coverScreen}
       isVisible={visible}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}

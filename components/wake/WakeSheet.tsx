@@ -25,8 +25,9 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   // With large text, the notices and the denial together would push Save off a small screen.
   const areNoticesPinned = !(useHasLargeText() && isPermissionDenied);
-  const { draft, editDraft, discardDraft } = useDraft(
+  const { draft, editDraft, closeDraft } = useDraft(
     savedWake.enabled ? savedWake : { ...savedWake, style: defaultStyle },
+    onClose,
   );
   const wake = {
     ...draft,
@@ -40,9 +41,8 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
   }
 
   function closeSheet(): void {
-    discardDraft();
     setIsPermissionDenied(false);
-    onClose();
+    closeDraft();
   }
 
   function saveDraft(): void {
@@ -53,6 +53,7 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
 
   return (
     <Sheet
+      prerendered
       visible={visible}
       onClose={closeSheet}
       title={t('wake.title')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenSheet } from '@/components/player/BedtimeSheets';
 import { getSelectionName } from '@/components/player/selectionDisplay';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,15 +13,11 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePlayback } from '@/hooks/useStores';
 import { colors, radii, spacing } from '@/theme';
 
-interface WakingControlsProps {
-  wake: SessionWake;
-  onEditWake: () => void;
-}
-
 /** Shown from the start of the wake window, also while paused, so that stopping is one tap. */
-export function WakingControls({ wake, onEditWake }: WakingControlsProps): ReactElement {
+export function WakingControls({ wake }: { wake: SessionWake }): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime } = useClockTimeFormat();
+  const openSheet = useOpenSheet();
   const hasLargeText = useHasLargeText();
   const name = usePlayback((state) => getSelectionName(state.selection));
   const phase = usePlayback((state) => state.phase);
@@ -58,7 +55,7 @@ export function WakingControls({ wake, onEditWake }: WakingControlsProps): React
         {isSuspended && (
           <Button variant="text" label={t('wake.waking.resume')} onPress={() => play()} />
         )}
-        <Button variant="text" label={t('wake.waking.edit')} onPress={onEditWake} />
+        <Button variant="text" label={t('wake.waking.edit')} onPress={() => openSheet('wake')} />
       </View>
     </View>
   );

@@ -51,7 +51,7 @@ export class AppPage {
 
   /** Ignores the tabs that are mounted but not shown. */
   getText(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true });
+    return this.page.getByText(text).and(this.page.locator(':visible:not([inert] *)'));
   }
 
   async selectTab(name: string) {
