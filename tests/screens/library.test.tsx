@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SOUNDS } from '@/data/soundCatalog';
+import { getButton, selectOption } from '@/tests/support/bedtimeSteps';
 import { setLargeTextWindow } from '@/tests/support/largeText';
 import { advanceApp, renderApp } from '@/tests/support/renderApp';
 import { launchDevice, type TestDevice } from '@/tests/support/testDevice';
@@ -10,16 +11,8 @@ function renderLibrary(device?: TestDevice) {
   return renderApp({ device, initialUrl: '/library' });
 }
 
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
-function search(query: string) {
+function typeQuery(query: string) {
   return fireEvent.changeText(screen.getByLabelText('Search sounds'), query);
-}
-
-function selectFilter(name: string) {
-  return fireEvent.press(screen.getByRole('radio', { name }));
 }
 
 function getDraftSoundIds(device: TestDevice) {
@@ -40,14 +33,23 @@ describe('browsing', () => {
   test('a search lists only the matching sounds', async () => {
     await renderLibrary();
 
-    await search(' FAN box ');
+    await typeQuery(' FAN box ');
 
     expect(screen.getAllByRole('button', { name: /^Play / })).toEqual([getButton('Play Box Fan')]);
   });
 
+  test('a button acts on the sound that a search put in its row', async () => {
+    const { device } = await renderLibrary();
+    await typeQuery('box fan');
+
+    await fireEvent.press(getButton('Add Box Fan to mix'));
+
+    expect(getDraftSoundIds(device)).toEqual(['steady-rain', 'box-fan']);
+  });
+
   test('a search without a match offers all sounds', async () => {
     await renderLibrary();
-    await search('trombone');
+    await typeQuery('trombone');
     expect(screen.getByText('No sounds match')).toBeOnTheScreen();
 
     await fireEvent.press(getButton('Show all sounds'));
@@ -57,8 +59,8 @@ describe('browsing', () => {
 
   test('a search without a match in one family offers to search all of them', async () => {
     await renderLibrary();
-    await selectFilter('Ocean');
-    await search('box fan');
+    await selectOption('Ocean');
+    await typeQuery('box fan');
 
     await fireEvent.press(getButton('Search all sounds'));
 
@@ -69,7 +71,7 @@ describe('browsing', () => {
     const spaceSounds = SOUNDS.filter(({ family }) => family === 'space');
     await renderLibrary();
 
-    await selectFilter('Space');
+    await selectOption('Space');
 
     expect(spaceSounds).toHaveLength(3);
     for (const { attribution } of spaceSounds) {
@@ -184,16 +186,16 @@ describe('at 200% text on a small phone', () => {
   test('a search hides the filters to make room for its results', async () => {
     await renderLargeTextLibrary();
 
-    await fireEvent.changeText(screen.getByRole('searchbox'), 'rain');
+    await typeQuery('rain');
 
     expect(screen.queryByRole('radio', { name: 'All' })).not.toBeOnTheScreen();
   });
 
   test('an active filter stays visible during a search', async () => {
     await renderLargeTextLibrary();
-    await fireEvent.press(screen.getByRole('radio', { name: 'Wind' }));
+    await selectOption('Wind');
 
-    await fireEvent.changeText(screen.getByRole('searchbox'), 'rain');
+    await typeQuery('rain');
 
     expect(screen.getByRole('radio', { name: 'Wind' })).toBeChecked();
   });

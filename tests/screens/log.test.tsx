@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getSound } from '@/data/soundCatalog';
 import { createSoundSelection } from '@/domain/selection';
 import type { LogEntry } from '@/domain/sessionLog';
+import { pressAndSettle } from '@/tests/support/bedtimeSteps';
 import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
-import { BEDTIME, launchDevice, type TestDevice } from '@/tests/support/testDevice';
+import { BEDTIME, launchDevice } from '@/tests/support/testDevice';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
 
 const LOG_URL = { initialUrl: '/log' };
@@ -35,11 +36,6 @@ async function renderLog(entries: LogEntry[]) {
 /** Time formats separate "PM" with a narrow no-break space. */
 function getRowLabels() {
   return screen.queryAllByRole('group').map((row) => row.props['aria-label'].replace(/\s/g, ' '));
-}
-
-async function pressButton(device: TestDevice, name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceApp(device, SECOND_MS);
 }
 
 test('acceptance check 10: a force-quit session is closed as appKilled with a plausible duration', async () => {
@@ -142,7 +138,7 @@ test('a log that could not be read appears after a retry', async () => {
   expect(screen.queryByText('No nights logged yet')).toBeNull();
 
   device.storage.areReadsFailing = false;
-  await pressButton(device, 'Try again');
+  await pressAndSettle(device, 'Try again');
 
   expect(getRowLabels()).toHaveLength(1);
 });
@@ -152,8 +148,8 @@ describe('Clear log', () => {
     const { device } = await renderLog([createEntry(BEDTIME - DAY_MS)]);
     await act(() => device.playback.play());
 
-    await pressButton(device, 'Clear log');
-    await pressButton(device, 'Clear');
+    await pressAndSettle(device, 'Clear log');
+    await pressAndSettle(device, 'Clear');
     await advanceApp(device, SECOND_MS);
 
     expect(getRowLabels()).toEqual([expect.stringMatching(/^Steady Rain, .*In progress$/)]);
@@ -163,8 +159,8 @@ describe('Clear log', () => {
   test('removes nothing if it is cancelled', async () => {
     const { device } = await renderLog([createEntry(BEDTIME - DAY_MS)]);
 
-    await pressButton(device, 'Clear log');
-    await pressButton(device, 'Cancel');
+    await pressAndSettle(device, 'Clear log');
+    await pressAndSettle(device, 'Cancel');
 
     expect(device.log.entries).toHaveLength(1);
   });
@@ -173,8 +169,8 @@ describe('Clear log', () => {
     const { device } = await renderLog([createEntry(BEDTIME - DAY_MS)]);
     device.storage.areWritesFailing = true;
 
-    await pressButton(device, 'Clear log');
-    await pressButton(device, 'Clear');
+    await pressAndSettle(device, 'Clear log');
+    await pressAndSettle(device, 'Clear');
 
     expect(screen.getByRole('alert', { name: /log couldn’t be cleared/ })).toBeOnTheScreen();
   });

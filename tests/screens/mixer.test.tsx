@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton, pressAndSettle } from '@/tests/support/bedtimeSteps';
 import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
 import { launchDevice, type TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
@@ -27,10 +28,6 @@ async function launchWithSavedMix(name: string, soundIds = ['steady-rain', 'box-
   return device;
 }
 
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
 function getFader(soundName: string) {
   return screen.getByRole('adjustable', { name: `${soundName} volume` });
 }
@@ -41,12 +38,6 @@ function getNameField() {
 
 function getMixNames(device: TestDevice) {
   return device.mixes.mixes.map(({ name }) => name);
-}
-
-/** Presses a button, and waits for the transitions and volume ramps that follow. */
-async function press(device: TestDevice, name: string) {
-  await fireEvent.press(getButton(name));
-  await advanceApp(device, SECOND_MS);
 }
 
 function performAction(element: ReturnType<typeof getButton>, actionName: string) {
@@ -61,30 +52,30 @@ async function lowerFader(soundName: string, volume: number) {
 }
 
 async function addLayer(device: TestDevice, soundName: string) {
-  await press(device, 'Add layer');
+  await pressAndSettle(device, 'Add layer');
   await fireEvent.changeText(screen.getByLabelText('Search sounds'), soundName);
-  await press(device, `Add ${soundName} to mix`);
+  await pressAndSettle(device, `Add ${soundName} to mix`);
 }
 
 async function submitName(device: TestDevice, name: string) {
   await fireEvent.changeText(getNameField(), name);
-  await press(device, 'Save');
+  await pressAndSettle(device, 'Save');
 }
 
 async function saveDraft(device: TestDevice, name: string) {
-  await press(device, 'Save mix');
+  await pressAndSettle(device, 'Save mix');
   await submitName(device, name);
 }
 
 async function selectMixOption(device: TestDevice, mixName: string, option: string) {
-  await press(device, `Options for ${mixName}`);
-  await press(device, option);
+  await pressAndSettle(device, `Options for ${mixName}`);
+  await pressAndSettle(device, option);
   await advanceApp(device, SECOND_MS);
 }
 
 test('acceptance check 2: a saved mix is listed and replays identically after a relaunch', async () => {
   const device = await renderMixer();
-  await press(device, 'Play');
+  await pressAndSettle(device, 'Play');
   await addLayer(device, 'Box Fan');
   await lowerFader('Box Fan', 40);
   await addLayer(device, 'Heartbeat');
@@ -94,7 +85,7 @@ test('acceptance check 2: a saved mix is listed and replays identically after a 
   expect(Object.keys(expectedVolumes)).toEqual(['steady-rain', 'box-fan', 'heartbeat']);
 
   await relaunchApp(device, { initialUrl: '/mixer' });
-  await press(device, 'Play Storm fan');
+  await pressAndSettle(device, 'Play Storm fan');
 
   expect(device.getVolumes()).toEqual(expectedVolumes);
   expect(getFader('Box Fan')).toHaveAccessibilityValue({ now: 40 });
@@ -122,7 +113,7 @@ test('acceptance check 4: "Add layer" is disabled at five layers', async () => {
 test('a tablet shows the layers of a mix that is played from the other pane', async () => {
   const { device } = await renderApp({ initialUrl: '/mixer', window: 'tablet' });
 
-  await press(device, 'Play Cabin storm');
+  await pressAndSettle(device, 'Play Cabin storm');
 
   expect(getFader('Cabin Wind')).toHaveAccessibilityValue({ now: 45 });
 });
@@ -166,7 +157,7 @@ describe('layers', () => {
   test('muting silences a layer and keeps its fader position', async () => {
     const device = await renderDraft('box-fan');
 
-    await press(device, 'Mute Box Fan');
+    await pressAndSettle(device, 'Mute Box Fan');
 
     expect(device.getVolumes()['box-fan']).toBe(0);
     expect(getFader('Box Fan')).toHaveAccessibilityValue({ now: 50 });
@@ -184,7 +175,7 @@ describe('layers', () => {
   test('removing the last layer stops the sound and leaves nothing to save', async () => {
     const device = await renderDraft();
 
-    await press(device, 'Remove Steady Rain');
+    await pressAndSettle(device, 'Remove Steady Rain');
 
     expect(device.getVolumes()).toEqual({});
     expect(getButton('Save mix')).toBeDisabled();
@@ -194,32 +185,32 @@ describe('layers', () => {
 describe('picker', () => {
   test('closing the picker ends its preview', async () => {
     const device = await renderMixer();
-    await press(device, 'Add layer');
-    await press(device, 'Preview Heavy Rain');
+    await pressAndSettle(device, 'Add layer');
+    await pressAndSettle(device, 'Preview Heavy Rain');
     expect(Object.keys(device.getVolumes())).toEqual(['heavy-rain']);
 
-    await press(device, 'Close');
+    await pressAndSettle(device, 'Close');
 
     expect(device.getVolumes()).toEqual({});
   });
 
   test('a sound that is already in the mix is refused inside the picker', async () => {
     const device = await renderMixer();
-    await press(device, 'Add layer');
+    await pressAndSettle(device, 'Add layer');
 
-    await press(device, 'Steady Rain');
+    await pressAndSettle(device, 'Steady Rain');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Steady Rain is already in the mix');
   });
 
   test('the picker closes when a preview opens the paywall', async () => {
     const device = await renderMixer();
-    await press(device, 'Add layer');
+    await pressAndSettle(device, 'Add layer');
     await act(async () => device.clock.move(8 * DAY_MS));
 
     const title = screen.getByText('Add a layer');
 
-    await press(device, 'Preview Heavy Rain');
+    await pressAndSettle(device, 'Preview Heavy Rain');
 
     expect(title).not.toBeOnTheScreen();
   });
@@ -253,8 +244,8 @@ describe('saving', () => {
     await saveDraft(device, 'Storm fan');
     await lowerFader('Box Fan', 45);
 
-    await press(device, 'Save mix');
-    await press(device, 'Update');
+    await pressAndSettle(device, 'Save mix');
+    await pressAndSettle(device, 'Update');
 
     expect(device.mixes.mixes).toMatchObject([
       { name: 'Storm fan', layers: [{ volume: 100 }, { volume: 45 }] },
@@ -263,8 +254,8 @@ describe('saving', () => {
 
   test('Save as new keeps the loaded mix', async () => {
     const device = await renderMixer(await launchWithSavedMix('Storm fan'));
-    await press(device, 'Play Storm fan');
-    await press(device, 'Save mix');
+    await pressAndSettle(device, 'Play Storm fan');
+    await pressAndSettle(device, 'Save mix');
 
     await fireEvent.press(screen.getByRole('radio', { name: 'Save as new' }));
     await submitName(device, 'Calm fan');
@@ -274,9 +265,9 @@ describe('saving', () => {
 
   test('a starter mix can only be saved as new', async () => {
     const device = await renderMixer();
-    await press(device, 'Play Cabin storm');
+    await pressAndSettle(device, 'Play Cabin storm');
 
-    await press(device, 'Save mix');
+    await pressAndSettle(device, 'Save mix');
 
     expect(screen.getByText(/leaves “Cabin storm” as it is/)).toBeOnTheScreen();
     expect(screen.queryByText('Update')).not.toBeOnTheScreen();
@@ -286,7 +277,7 @@ describe('saving', () => {
 describe('saved mixes', () => {
   test('renaming the playing mix renames its card and the selection', async () => {
     const device = await renderMixer(await launchWithSavedMix('Storm fan'));
-    await press(device, 'Play Storm fan');
+    await pressAndSettle(device, 'Play Storm fan');
 
     await selectMixOption(device, 'Storm fan', 'Rename');
     await submitName(device, 'Calm fan');
@@ -300,7 +291,7 @@ describe('saved mixes', () => {
     await selectMixOption(device, 'Storm fan', 'Delete');
     expect(getMixNames(device)).toEqual(['Storm fan']);
 
-    await press(device, 'Delete');
+    await pressAndSettle(device, 'Delete');
 
     expect(screen.getByText(EMPTY_LIST_TEXT)).toBeOnTheScreen();
   });
@@ -308,7 +299,7 @@ describe('saved mixes', () => {
   test('a mix whose first sound no longer exists plays the rest', async () => {
     const device = await renderMixer(await launchWithSavedMix('Old', ['removed', 'box-fan']));
 
-    await press(device, 'Play Old');
+    await pressAndSettle(device, 'Play Old');
 
     expect(Object.keys(device.getVolumes())).toEqual(['box-fan']);
   });
@@ -321,7 +312,7 @@ describe('saved mixes', () => {
     expect(screen.queryByText(EMPTY_LIST_TEXT)).not.toBeOnTheScreen();
     device.storage.areReadsFailing = false;
 
-    await press(device, 'Try again');
+    await pressAndSettle(device, 'Try again');
 
     expect(getButton('Play Storm fan')).toBeOnTheScreen();
   });
@@ -335,9 +326,9 @@ describe('saved mixes', () => {
       expect(screen.getByText(`Saved “${name}”`)).toBeOnTheScreen();
       expect(screen.getByLabelText(`Play ${name}`)).toHaveTextContent(name, { exact: false });
 
-      await press(device, 'Save mix');
+      await pressAndSettle(device, 'Save mix');
       expect(screen.getByText(`Replaces “${name}” with the current layers.`)).toBeOnTheScreen();
-      await press(device, 'Cancel');
+      await pressAndSettle(device, 'Cancel');
 
       await selectMixOption(device, name, 'Delete');
       expect(screen.getByRole('heading', { name: `Delete “${name}”?` })).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { SOUND_FAMILIES } from '@/domain/sound';
 import { DEFAULT_WAKE } from '@/domain/wake';
 import { i18n } from '@/i18n';
 import { BillingError } from '@/services/billing/billing';
+import { pressAndSettle } from '@/tests/support/bedtimeSteps';
 import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
 import { launchDevice, TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
@@ -23,11 +24,6 @@ async function launchAfterTrial(billingMode: FakeBillingMode = 'trial') {
   device.clock.move(TRIAL_MS);
   device.billing.setMode(billingMode);
   return relaunchApp(device);
-}
-
-async function pressButton(device: TestDevice, name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceApp(device, SECOND_MS);
 }
 
 /** The list is virtualized, so this adds up the count in the heading of each family. */
@@ -48,7 +44,7 @@ test('acceptance check 1: a fresh offline install shows 7 trial days, lists 100 
   await renderApp({ device });
   expect(screen.getByText('7 days left in trial')).toBeOnTheScreen();
 
-  await pressButton(device, 'Play');
+  await pressAndSettle(device, 'Play');
   expect(device.getVolumes()['steady-rain']).toBeGreaterThan(0);
 
   await fireEvent.press(screen.getByRole('tab', { name: 'Library' }));
@@ -57,15 +53,15 @@ test('acceptance check 1: a fresh offline install shows 7 trial days, lists 100 
 
 test('acceptance check 12: after the trial the paywall blocks playback, and Restore unlocks it', async () => {
   const { device, getPathname } = await launchAfterTrial('restorable');
-  await pressButton(device, 'Close');
+  await pressAndSettle(device, 'Close');
 
-  await pressButton(device, 'Play');
+  await pressAndSettle(device, 'Play');
   expect(getPathname()).toBe('/paywall');
   expect(device.getVolumes()).toEqual({});
 
-  await pressButton(device, 'Restore purchases');
-  await pressButton(device, 'Done');
-  await pressButton(device, 'Play');
+  await pressAndSettle(device, 'Restore purchases');
+  await pressAndSettle(device, 'Done');
+  await pressAndSettle(device, 'Play');
   expect(device.getVolumes()['steady-rain']).toBeGreaterThan(0);
 });
 
@@ -113,7 +109,7 @@ describe('states', () => {
     expect(screen.getByRole('alert', { name: /store can’t be reached/ })).toBeOnTheScreen();
 
     await act(() => device.billing.setMode('trial'));
-    await pressButton(device, 'Try again');
+    await pressAndSettle(device, 'Try again');
 
     expect(screen.getByText('$19.99 / year')).toBeOnTheScreen();
   });
@@ -121,7 +117,7 @@ describe('states', () => {
   test('a purchase shows the subscribed state', async () => {
     const { device } = await renderPaywall();
 
-    await pressButton(device, 'Subscribe');
+    await pressAndSettle(device, 'Subscribe');
 
     expect(screen.getByText('Subscription active')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
@@ -134,7 +130,7 @@ describe('states', () => {
   ] as const)('in store mode %s, %s shows %s and keeps the status', async (mode, name, message) => {
     const { device } = await launchAfterTrial(mode);
 
-    await pressButton(device, name);
+    await pressAndSettle(device, name);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByText('Your free week has ended')).toBeOnTheScreen();
@@ -143,7 +139,7 @@ describe('states', () => {
   test('a cancelled purchase shows no error', async () => {
     const { device } = await renderPaywall('cancel');
 
-    await pressButton(device, 'Subscribe');
+    await pressAndSettle(device, 'Subscribe');
 
     expect(screen.queryByRole('alert')).toBeNull();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
@@ -153,17 +149,17 @@ describe('states', () => {
     const { device } = await renderPaywall();
     device.secureStorage.setWritesFailing(true);
 
-    await pressButton(device, 'Subscribe');
+    await pressAndSettle(device, 'Subscribe');
 
     expect(screen.getByText(/couldn’t be saved on this device/)).toBeOnTheScreen();
   });
 
   test('a refusal is gone when the paywall opens again', async () => {
     const { device } = await launchAfterTrial('refuse');
-    await pressButton(device, 'Subscribe');
+    await pressAndSettle(device, 'Subscribe');
 
-    await pressButton(device, 'Close');
-    await pressButton(device, 'Play');
+    await pressAndSettle(device, 'Close');
+    await pressAndSettle(device, 'Play');
 
     expect(screen.getByText('Your free week has ended')).toBeOnTheScreen();
     expect(screen.queryByText(FAKE_REFUSAL_MESSAGE)).toBeNull();
@@ -174,7 +170,7 @@ describe('navigation', () => {
   test('Close leads to Now Playing when a link opened the paywall', async () => {
     const { device, getPathname } = await renderPaywall();
 
-    await pressButton(device, 'Close');
+    await pressAndSettle(device, 'Close');
 
     expect(getPathname()).toBe('/');
   });
@@ -214,7 +210,7 @@ describe('navigation', () => {
     const { getPathname } = await renderApp({ device, initialUrl });
     device.clock.move(TRIAL_MS);
 
-    await pressButton(device, name);
+    await pressAndSettle(device, name);
 
     expect(getPathname()).toBe('/paywall');
     expect(device.getVolumes()).toEqual({});
@@ -228,7 +224,7 @@ describe('a trial that ends during the night', () => {
     device.clock.move(TRIAL_MS - HOUR_MS);
     await device.wake.saveWake({ ...DEFAULT_WAKE, enabled: true });
     const app = await renderApp({ device });
-    await pressButton(device, 'Play');
+    await pressAndSettle(device, 'Play');
     await advanceLocked(device, '01:00');
     expect(device.stores.entitlementStore.getState().status).toBe('expired');
     return app;
@@ -250,8 +246,8 @@ describe('a trial that ends during the night', () => {
   test('lets a paused session resume', async () => {
     const { device } = await playPastTrialEnd();
 
-    await pressButton(device, 'Pause');
-    await pressButton(device, 'Play');
+    await pressAndSettle(device, 'Pause');
+    await pressAndSettle(device, 'Play');
 
     expect(device.getVolumes()['steady-rain']).toBeGreaterThan(0);
   });
@@ -261,7 +257,7 @@ describe('a trial that ends during the night', () => {
 
     await advanceLocked(device, '06:55');
     expect(device.getVolumes()['wake-birdsong']).toBeGreaterThan(0);
-    await pressButton(device, 'I’m awake');
+    await pressAndSettle(device, 'I’m awake');
 
     expect(device.getVolumes()).toEqual({});
   });
@@ -269,8 +265,8 @@ describe('a trial that ends during the night', () => {
   test('lets Stop end the session', async () => {
     const { device } = await playPastTrialEnd();
 
-    await pressButton(device, 'Stop');
-    await pressButton(device, 'Stop and skip wake');
+    await pressAndSettle(device, 'Stop');
+    await pressAndSettle(device, 'Stop and skip wake');
     await advanceApp(device, SECOND_MS);
 
     expect(device.playback.session).toBeNull();
@@ -312,7 +308,7 @@ describe('a store that refuses to list products', () => {
   test('is asked again by "Try again"', async () => {
     const { device } = await renderRefusedCatalog();
 
-    await pressButton(device, 'Try again');
+    await pressAndSettle(device, 'Try again');
 
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
   });

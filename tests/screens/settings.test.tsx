@@ -5,7 +5,8 @@ import { SOUNDS } from '@/data/soundCatalog';
 import { FAKE_REFUSAL_MESSAGE, type FakeBillingMode } from '@/dev/billing.fake';
 import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import { DEFAULT_WAKE } from '@/domain/wake';
-import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
+import { pressAndSettle } from '@/tests/support/bedtimeSteps';
+import { relaunchApp, renderApp } from '@/tests/support/renderApp';
 import { BEDTIME, launchDevice, TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
 
@@ -17,23 +18,18 @@ function renderSettings(billingMode: FakeBillingMode = 'trial') {
   return renderApp({ ...SETTINGS_URL, device });
 }
 
-async function pressButton(device: TestDevice, name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceApp(device, SECOND_MS);
-}
-
 async function confirmClearAllData(device: TestDevice) {
-  await pressButton(device, 'Clear all data');
-  await pressButton(device, 'Clear all');
+  await pressAndSettle(device, 'Clear all data');
+  await pressAndSettle(device, 'Clear all');
 }
 
 describe('defaults', () => {
   test('the timer row shows the timer that its sheet saved', async () => {
     const { device } = await renderSettings();
 
-    await pressButton(device, 'Default timer, All night');
+    await pressAndSettle(device, 'Default timer, All night');
     await fireEvent.press(screen.getByRole('radio', { name: '2 h' }));
-    await pressButton(device, 'Save');
+    await pressAndSettle(device, 'Save');
 
     expect(await screen.findByRole('button', { name: 'Default timer, 2 h' })).toBeOnTheScreen();
   });
@@ -57,7 +53,7 @@ describe('subscription', () => {
   test('Subscribe opens the paywall during the trial', async () => {
     const { device, getPathname } = await renderSettings();
 
-    await pressButton(device, 'Subscribe');
+    await pressAndSettle(device, 'Subscribe');
 
     expect(getPathname()).toBe('/paywall');
   });
@@ -65,7 +61,7 @@ describe('subscription', () => {
   test('a restored purchase changes the status and removes Subscribe', async () => {
     const { device } = await renderSettings('restorable');
 
-    await pressButton(device, 'Restore purchases');
+    await pressAndSettle(device, 'Restore purchases');
 
     expect(screen.getByText('Subscribed')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
@@ -74,7 +70,7 @@ describe('subscription', () => {
   test('a refused restore shows the message of the store', async () => {
     const { device } = await renderSettings('refuse');
 
-    await pressButton(device, 'Restore purchases');
+    await pressAndSettle(device, 'Restore purchases');
 
     expect(screen.getByText(FAKE_REFUSAL_MESSAGE)).toBeOnTheScreen();
   });
@@ -92,7 +88,7 @@ describe('subscription', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No handler for the URL'));
     const { device } = await renderSettings('active');
 
-    await pressButton(device, 'Manage subscription');
+    await pressAndSettle(device, 'Manage subscription');
 
     expect(screen.getByText(/The store couldn’t be opened/)).toBeOnTheScreen();
   });
@@ -172,7 +168,7 @@ describe('documents', () => {
   ])('%s is readable offline', async (title, sectionTitle) => {
     const { device } = await renderSettings('offline');
 
-    await pressButton(device, title);
+    await pressAndSettle(device, title);
 
     expect(screen.getByRole('heading', { name: sectionTitle })).toBeOnTheScreen();
   });
@@ -180,7 +176,7 @@ describe('documents', () => {
   test('the credits attribute each space sound', async () => {
     const { device } = await renderSettings();
 
-    await pressButton(device, 'Credits');
+    await pressAndSettle(device, 'Credits');
 
     const spaceSounds = SOUNDS.filter(({ family }) => family === 'space');
     expect(

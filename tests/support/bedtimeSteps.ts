@@ -49,3 +49,18 @@ export async function renderWithWake(wake: Partial<WakeSetting> = {}) {
   await device.wake.saveWake({ ...DEFAULT_WAKE, enabled: true, ...wake });
   return renderApp({ device });
 }
+
+export const RAIN = 'steady-rain';
+
+/** Plays the default sound, and returns its volume as `fullVolume`. */
+export async function renderPlaying(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await pressAndSettle(app.device, 'Play');
+  return { ...app, fullVolume: app.device.getVolumes()[RAIN] };
+}
+
+export async function playWithWake(wake?: Parameters<typeof renderWithWake>[0]) {
+  const app = await renderWithWake(wake);
+  await pressAndSettle(app.device, 'Play');
+  return app;
+}

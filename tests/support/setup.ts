@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { setTimeout } from 'node:timers/promises';
+
 import { setUpTests } from 'react-native-reanimated';
 
 import '@/i18n';
@@ -19,3 +21,6 @@ jest.mock('react-native-draggable-flatlist', () =>
 );
 
 setUpTests();
+
+// Importing Reanimated schedules a frame, which would otherwise outlive a short test file.
+beforeAll(() => setTimeout(1));
