@@ -30,6 +30,7 @@ export const SoundBrowser = memo(function SoundBrowser({
   const { isCompactHeight } = useLayout();
   const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
   const [filter, setFilter] = useState<SoundFilter>('all');
   const listQuery = query.trim();
   const FilterPicker = hasTwoPanes ? FilterGrid : FilterStrip;
@@ -47,6 +48,7 @@ export const SoundBrowser = memo(function SoundBrowser({
           }
           value={query}
           onChangeText={setQuery}
+          onFocusChange={setIsTyping}
           style={[styles.search, !hasTwoPanes && styles.fullWidthSearch]}
         />
         {!areFiltersHidden && <FilterPicker value={filter} onChange={setFilter} />}
@@ -55,6 +57,7 @@ export const SoundBrowser = memo(function SoundBrowser({
         <SoundList
           query={listQuery}
           filter={filter}
+          isTyping={isTyping}
           actions={actions}
           onQueryChange={setQuery}
           onFilterChange={setFilter}

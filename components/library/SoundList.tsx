@@ -23,6 +23,8 @@ const FIRST_SCREEN_ROW_COUNT = 6;
 interface SoundListProps {
   query: string;
   filter: SoundFilter;
+  /** Whether the search field has the focus, which a drag of the list takes away. */
+  isTyping: boolean;
   actions: SoundActions;
   onQueryChange: (query: string) => void;
   onFilterChange: (filter: SoundFilter) => void;
@@ -31,6 +33,7 @@ interface SoundListProps {
 export const SoundList = memo(function SoundList({
   query,
   filter,
+  isTyping,
   actions,
   onQueryChange,
   onFilterChange,
@@ -80,7 +83,8 @@ export const SoundList = memo(function SoundList({
       }
       initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={6}
-      windowSize={3}
+      // Each keystroke updates every mounted row.
+      windowSize={isTyping ? 1 : 3}
       maintainVisibleContentPosition={isAnchored ? SCROLL_ANCHOR : undefined}
       automaticallyAdjustKeyboardInsets
       indicatorStyle="white"

@@ -14,6 +14,7 @@ interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBl
   leading?: ReactNode;
   trailing?: ReactNode;
   invalid?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,10 +23,17 @@ export function InputBox({
   leading,
   trailing,
   invalid = false,
+  onFocusChange,
   style,
   ...inputProps
 }: InputBoxProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <View style={[styles.box, style, isFocused && styles.focused, invalid && styles.invalid]}>
       {leading}
@@ -34,8 +42,8 @@ export function InputBox({
         maxFontSizeMultiplier={maxFontScales.body}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accentBright}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={styles.input}
         {...inputProps}
       />

@@ -14,6 +14,7 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +23,7 @@ export function SearchField({
   placeholder = label,
   value,
   onChangeText,
+  onFocusChange,
   style,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export function SearchField({
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
+      onFocusChange={onFocusChange}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
