@@ -18,6 +18,10 @@ export type TransactionState =
   | { status: 'purchased' | 'restored' | 'pending' | 'nothingToRestore' }
   | StoreFailure;
 
+export function isTransactionInProgress({ status }: TransactionState): boolean {
+  return status === 'purchasing' || status === 'restoring';
+}
+
 export interface PurchaseActions {
   loadProducts(): Promise<void>;
   purchase(productId: string): Promise<void>;

@@ -2,11 +2,12 @@ import type { Subscription } from '@/domain/entitlement';
 import { BillingError, type Billing } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock/clock';
 
-import type {
-  EntitlementState,
-  PurchaseActions,
-  StoreFailure,
-  TransactionState,
+import {
+  isTransactionInProgress,
+  type EntitlementState,
+  type PurchaseActions,
+  type StoreFailure,
+  type TransactionState,
 } from './entitlementState';
 
 interface PurchaseContext {
@@ -30,10 +31,6 @@ function convertToFailure(error: unknown): StoreFailure {
     : { status: 'refused', message: error.storeMessage };
 }
 
-function isInProgress({ status }: TransactionState): boolean {
-  return status === 'purchasing' || status === 'restoring';
-}
-
 export function createPurchaseActions(context: PurchaseContext): PurchaseActions {
   const { applyReply, billing, clock, createSequenceNumber, getState, setState } = context;
   let lastCatalogRequestId = 0;
@@ -42,7 +39,7 @@ export function createPurchaseActions(context: PurchaseContext): PurchaseActions
     status: 'purchasing' | 'restoring',
     requestOutcome: () => Promise<TransactionState>,
   ): Promise<void> {
-    if (isInProgress(getState().transaction)) return;
+    if (isTransactionInProgress(getState().transaction)) return;
     setState({ transaction: { status } });
     try {
       setState({ transaction: await requestOutcome() });
@@ -87,7 +84,8 @@ export function createPurchaseActions(context: PurchaseContext): PurchaseActions
       }),
 
     clearTransactionOutcome() {
-      if (!isInProgress(getState().transaction)) setState({ transaction: { status: 'idle' } });
+      if (isTransactionInProgress(getState().transaction)) return;
+      setState({ transaction: { status: 'idle' } });
     },
   };
 }

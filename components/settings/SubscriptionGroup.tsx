@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import {
-  describeTransactionOutcome,
-  isTransactionInProgress,
-} from '@/components/subscription/transactionOutcome';
+import { describeTransactionOutcome } from '@/components/subscription/transactionOutcome';
 import { useManageSubscription } from '@/components/subscription/useManageSubscription';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppContext } from '@/hooks/appContext';
 import { useEntitlement } from '@/hooks/useStores';
+import { isTransactionInProgress } from '@/stores/entitlementState';
 import { colors } from '@/theme';
 
 import { SubscriptionStatus } from './SubscriptionStatus';

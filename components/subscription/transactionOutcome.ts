@@ -2,10 +2,6 @@ import type { Tone } from '@/components/ui/tones';
 import { i18n } from '@/i18n';
 import type { TransactionState } from '@/stores/entitlementState';
 
-export function isTransactionInProgress({ status }: TransactionState): boolean {
-  return status === 'purchasing' || status === 'restoring';
-}
-
 /** Returns null if there is nothing to report, which includes a cancelled transaction. */
 export function describeTransactionOutcome(
   transaction: TransactionState,
