@@ -1,24 +1,26 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { use, useCallback, useSyncExternalStore } from 'react';
 
 import { SECOND_MS } from '@/utils/time';
 
 import { useAppContext } from './appContext';
+import { OnScreenContext } from './onScreenContext';
 
 /**
- * Evaluates `selectValue` every second in the foreground, and renders only when its result changes.
+ * Evaluates `selectValue` every second while on screen, and renders only when its result changes.
  * The result must be coarse, such as a count of minutes, and never `now` itself.
  */
 export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (now: number) => Value,
 ): Value {
   const { appState, clock } = useAppContext().dependencies;
+  const isOnScreen = use(OnScreenContext);
 
   const subscribe = useCallback(
     (onChange: () => void) => {
       let interval: ReturnType<typeof setInterval> | undefined;
       function handleAppState(isForeground: boolean): void {
         clearInterval(interval);
-        if (!isForeground) return;
+        if (!isForeground || !isOnScreen) return;
         interval = setInterval(onChange, SECOND_MS);
         onChange();
       }
@@ -30,7 +32,7 @@ export function useClockValue<Value extends string | number | boolean | null>(
         clearInterval(interval);
       };
     },
-    [appState],
+    [appState, isOnScreen],
   );
 
   return useSyncExternalStore(subscribe, () => selectValue(clock.now()));

@@ -1,10 +1,11 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, motion } from '@/theme';
+import { motion } from '@/theme';
+
+import { BackdropModal } from './BackdropModal';
+import { ModalContent, useShouldSlide, type ModalPlacement } from './ModalContent';
 
 export interface ModalControlProps {
   visible: boolean;
@@ -17,15 +18,13 @@ export interface ModalControlProps {
 export interface ModalFrameProps extends ModalControlProps {
   /** The accessible name. */
   label: string;
-  placement: 'bottom' | 'center';
+  placement: ModalPlacement;
   /** Defaults to `onClose`. */
   onBackdropPress?: () => void;
-  /** Pass false to cover only the parent view, without a native modal. */
-  coverScreen?: boolean;
   children: ReactNode;
 }
 
-/** The backdrop, transitions and keyboard avoidance that sheets and dialogs share. */
+/** A native modal for a sheet or a dialog. `children` mount only while it is open. */
 export function ModalFrame({
   visible,
   onClose,
@@ -33,65 +32,31 @@ export function ModalFrame({
   label,
   placement,
   onBackdropPress = onClose,
-  coverScreen = true,
   children,
 }: ModalFrameProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const shouldSlide = placement === 'bottom' && !isMotionReduced;
+  const shouldSlide = useShouldSlide(placement);
   return (
-    <Modal
+    <BackdropModal
       aria-label={label}
-      // A native modal has these semantics by itself.
-      {...(!coverScreen && { role: 'dialog', 'aria-modal': true })}
-      coverScreen={coverScreen}
       isVisible={visible}
+      onBackdropPress={onBackdropPress}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalHide={onHidden}
       animationIn={shouldSlide ? 'slideInUp' : 'fadeIn'}
       animationOut={shouldSlide ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={shouldSlide ? motion.enterMs : motion.fastMs}
-      animationOutTiming={motion.exitMs}
-      backdropTransitionInTiming={motion.enterMs}
-      backdropTransitionOutTiming={motion.exitMs}
-      // The default backdrop is an unnamed focusable control for assistive technology.
-      customBackdrop={
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onBackdropPress}
-          style={styles.backdrop}
-        />
-      }
-      deviceWidth={width}
-      // Android's window height can exclude the system bars, which the backdrop must also cover.
-      deviceHeight={height * 2}
-      statusBarTranslucent
-      style={styles.modal}
     >
       {/* A native modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.layer, !visible && styles.closing]}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles[placement]]}>
-          <RetainedContent isClosing={!visible}>{children}</RetainedContent>
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView style={styles.gestureRoot}>
+        <ModalContent placement={placement} isClosing={!visible}>
+          {children}
+        </ModalContent>
       </GestureHandlerRootView>
-    </Modal>
+    </BackdropModal>
   );
 }
 
-/** Keeps the last open content during the exit animation, when its data may already be gone. */
-const RetainedContent = memo(
-  function RetainedContent({ children }: { isClosing: boolean; children: ReactNode }): ReactNode {
-    return children;
-  },
-  (_previousProps, nextProps) => nextProps.isClosing,
-);
-
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  layer: { flex: 1, pointerEvents: 'box-none' },
-  closing: { pointerEvents: 'box-only' },
-  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
-  center: { alignItems: 'center', justifyContent: 'center' },
+  gestureRoot: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -1,15 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, Text } from 'react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
 
 import { PrerenderedModalFrame } from './PrerenderedModalFrame';
+import { useAnnouncement } from './useAnnouncement';
 
-const onEffect = jest.fn();
 const onClose = jest.fn();
 
 function Counter() {
   const [pressCount, setPressCount] = useState(0);
-  useEffect(() => void onEffect(), []);
+  useAnnouncement('Warning');
   return <Text onPress={() => setPressCount(pressCount + 1)}>Count {pressCount}</Text>;
 }
 
@@ -44,10 +44,30 @@ test('a closed frame renders its content hidden', async () => {
   expect(screen.getByText('Count 0', { includeHiddenElements: true })).not.toBeVisible();
 });
 
-test('a closed frame runs no effect', async () => {
+test('a closed frame does not confine a screen reader', async () => {
+  await render(
+    <>
+      <Text>Screen</Text>
+      <Example visible={false} />
+    </>,
+  );
+
+  expect(screen.getByText('Screen')).toBeVisible();
+});
+
+test('a closed frame announces nothing', async () => {
   await render(<Example visible={false} />);
 
-  expect(onEffect).not.toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('an opened frame announces its label, then its content', async () => {
+  await renderOpened();
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    ['Example'],
+    ['Warning'],
+  ]);
 });
 
 test('the content stays during the exit animation, and is hidden after it', async () => {

@@ -1,41 +1,90 @@
-import { Activity, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { ModalFrame, type ModalFrameProps } from './ModalFrame';
+import { OnScreenContext } from '@/hooks/onScreenContext';
+import { motion } from '@/theme';
+
+import { BackdropModal } from './BackdropModal';
+import { ModalContent, useShouldSlide } from './ModalContent';
+import type { ModalFrameProps } from './ModalFrame';
 import { useAnnouncement } from './useAnnouncement';
 
 /**
- * A modal that renders while the app is idle, so that opening it only reveals it. Its effects run
- * only while it is shown, and its content starts afresh after each close.
+ * A modal whose content stays mounted out of view, so that opening it only starts a transition.
+ * react-native-modal unmounts its children while closed, so the content lies above it instead.
+ * The content starts afresh after each close.
  *
- * It covers its parent instead of opening a native modal, which could not be rendered in advance.
  * The parent must fill the window, and hide its other children from assistive technology.
  */
 export function PrerenderedModalFrame({
   visible,
+  onClose,
   onHidden,
-  ...frameProps
-}: Omit<ModalFrameProps, 'coverScreen'>): ReactElement {
+  label,
+  placement,
+  onBackdropPress = onClose,
+  children,
+}: ModalFrameProps): ReactElement {
+  const shouldSlide = useShouldSlide(placement);
+  // Deferred, so that neither the launch nor the transition's first frame waits for them.
+  const isPrerendered = useDeferredValue(true, false);
+  const isActive = useDeferredValue(visible);
   // Unlike `visible`, this stays true during the exit animation.
-  const [isShown, setIsShown] = useState(false);
+  const [hasBackdrop, setHasBackdrop] = useState(false);
   const [closeCount, setCloseCount] = useState(0);
-  if (visible && !isShown) setIsShown(true);
-  useAnnouncement(isShown ? frameProps.label : null);
+  useAnnouncement(visible ? label : null);
 
   function handleHidden(): void {
-    setIsShown(false);
+    setHasBackdrop(false);
     setCloseCount((count) => count + 1);
     onHidden?.();
   }
 
   return (
-    <Activity key={closeCount} mode={isShown ? 'visible' : 'hidden'}>
-      <ModalFrame
-        {...frameProps}
-        coverScreen={false}
-        // A hidden frame must count as open, or it would not render its content.
-        visible={visible || !isShown}
-        onHidden={handleHidden}
-      />
-    </Activity>
+    <>
+      {/* Android asks the last mounted handler first about its back button. */}
+      {(isActive || hasBackdrop) && (
+        <BackdropModal
+          coverScreen={false}
+          isVisible={isActive}
+          onBackdropPress={onBackdropPress}
+          onBackButtonPress={onClose}
+          onModalWillShow={() => setHasBackdrop(true)}
+          onModalHide={handleHidden}
+        />
+      )}
+      <Animated.View
+        role="dialog"
+        aria-label={label}
+        aria-modal={visible}
+        aria-hidden={!visible && !hasBackdrop}
+        inert={!isActive}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.layer,
+          !visible && styles.closed,
+          shouldSlide
+            ? { transform: [{ translateY: visible ? '0%' : '100%' }] }
+            : { opacity: visible ? 1 : 0 },
+          {
+            transitionProperty: ['transform', 'opacity'],
+            transitionDuration: visible ? motion.enterMs : motion.exitMs,
+          },
+        ]}
+      >
+        <OnScreenContext value={isActive}>
+          <ModalContent key={closeCount} placement={placement} isClosing={!visible && hasBackdrop}>
+            {(isPrerendered || visible) && children}
+          </ModalContent>
+        </OnScreenContext>
+      </Animated.View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // react-native-modal's container has zIndex 2.
+  layer: { ...StyleSheet.absoluteFill, zIndex: 3, pointerEvents: 'box-none' },
+  closed: { pointerEvents: 'none' },
+});

@@ -1,0 +1,42 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export type ModalPlacement = 'bottom' | 'center';
+
+interface ModalContentProps {
+  placement: ModalPlacement;
+  isClosing: boolean;
+  children: ReactNode;
+}
+
+/** A modal that does not slide fades. */
+export function useShouldSlide(placement: ModalPlacement): boolean {
+  return !useReducedMotion() && placement === 'bottom';
+}
+
+/** Positions a modal's panel in the window, clear of the keyboard. */
+export function ModalContent({ placement, isClosing, children }: ModalContentProps): ReactElement {
+  return (
+    <View style={[styles.layer, isClosing && styles.closing]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles[placement]]}>
+        <RetainedContent isClosing={isClosing}>{children}</RetainedContent>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Keeps the last open content during the exit animation, when its data may already be gone. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: { isClosing: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_previousProps, nextProps) => nextProps.isClosing,
+);
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'box-only' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center' },
+});
