@@ -20,6 +20,8 @@ export interface SessionRunner {
   startSession(): void;
   /** Does nothing without a session. */
   dispatch(action: SessionAction, transition: AudioTransition): void;
+  /** Ends a session that belongs to an earlier night, so that Play starts a new one. */
+  endStaleSession(): void;
   /** Brings the session up to now, and returns it unless that ended it. */
   getCurrentSession(): Session | null;
   /** Makes the players match the session and the store. */
@@ -61,8 +63,6 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
     const now = clock.now();
     const session = reduceSession(previous, { ...action, now });
     live.session = session;
-    // The `played` action that follows updates the store, the players and the heartbeat.
-    if (action.type === 'playRequested' && !session.end) return;
 
     const wasClockSetBack = now < previous.updatedAt;
     const hasStateChanged =
@@ -100,6 +100,12 @@ export function createSessionRunner(context: PlaybackContext): SessionRunner {
     },
 
     dispatch,
+
+    endStaleSession() {
+      if (!live) return;
+      live.session = reduceSession(live.session, { type: 'playRequested', now: clock.now() });
+      if (live.session.end) dispatch({ type: 'ticked' }, 'follow');
+    },
 
     getCurrentSession() {
       dispatch({ type: 'ticked' }, 'follow');

@@ -15,9 +15,8 @@ export function createTransportActions(
 ): TransportActions {
   const { getState, messageStore, mixesStore, preferencesStore, setState } = context;
 
-  /** Ends a stale session first. If the result is true, the caller must resume the session. */
   function hasResumableSession(): boolean {
-    runner.dispatch({ type: 'playRequested' }, 'follow');
+    runner.endStaleSession();
     return getState().session !== null;
   }
 
