@@ -15,15 +15,24 @@ async function saveSheet(app: AppPage) {
   await expect(app.page.getByRole('dialog')).toBeHidden();
 }
 
-export async function saveTimer(app: AppPage, quickChoice: string) {
+export async function openTimerSheet(app: AppPage, quickChoice: string) {
   await app.getButton(/^Sleep timer/).click();
   await app.page.getByRole('radio', { name: quickChoice, exact: true }).click();
+}
+
+export async function openWakeSheet(app: AppPage) {
+  await app.getButton(/^Gentle wake/).click();
+  await expect(app.getButton('Save')).toBeVisible();
+}
+
+export async function saveTimer(app: AppPage, quickChoice: string) {
+  await openTimerSheet(app, quickChoice);
   await saveSheet(app);
 }
 
 /** Saves the default wake, 7:00 AM with Birdsong, and its backstop. */
 export async function saveWake(app: AppPage) {
-  await app.getButton(/^Gentle wake/).click();
+  await openWakeSheet(app);
   await app.page.getByRole('switch', { name: 'Backstop alarm' }).click();
   await saveSheet(app);
 }

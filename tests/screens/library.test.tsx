@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SOUNDS } from '@/data/soundCatalog';
-import { getButton, selectOption } from '@/tests/support/bedtimeSteps';
-import { setLargeTextWindow } from '@/tests/support/largeText';
-import { advanceApp, renderApp } from '@/tests/support/renderApp';
-import { launchDevice, type TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
+
+import { getButton, selectOption } from '../support/bedtimeSteps';
+import { setLargeTextWindow } from '../support/largeText';
+import { advanceApp, renderApp } from '../support/renderApp';
+import { launchDevice, type TestDevice } from '../support/testDevice';
 
 function renderLibrary(device?: TestDevice) {
   return renderApp({ device, initialUrl: '/library' });

@@ -3,10 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getSound } from '@/data/soundCatalog';
 import { createSoundSelection } from '@/domain/selection';
 import type { LogEntry } from '@/domain/sessionLog';
-import { pressAndSettle } from '@/tests/support/bedtimeSteps';
-import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
-import { BEDTIME, launchDevice } from '@/tests/support/testDevice';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
+
+import { pressAndSettle } from '../support/bedtimeSteps';
+import { advanceApp, relaunchApp, renderApp } from '../support/renderApp';
+import { BEDTIME, launchDevice } from '../support/testDevice';
 
 const LOG_URL = { initialUrl: '/log' };
 

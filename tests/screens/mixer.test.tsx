@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getButton, pressAndSettle } from '@/tests/support/bedtimeSteps';
-import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
-import { launchDevice, type TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
+
+import { getButton, pressAndSettle } from '../support/bedtimeSteps';
+import { advanceApp, relaunchApp, renderApp } from '../support/renderApp';
+import { launchDevice, type TestDevice } from '../support/testDevice';
 
 const FADER_STEP = 5;
 const EMPTY_LIST_TEXT = 'No saved mixes yet — add a sound to start';

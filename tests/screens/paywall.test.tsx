@@ -6,10 +6,11 @@ import { SOUND_FAMILIES } from '@/domain/sound';
 import { DEFAULT_WAKE } from '@/domain/wake';
 import { i18n } from '@/i18n';
 import { BillingError } from '@/services/billing/billing';
-import { pressAndSettle } from '@/tests/support/bedtimeSteps';
-import { advanceApp, relaunchApp, renderApp } from '@/tests/support/renderApp';
-import { launchDevice, TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/time';
+
+import { pressAndSettle } from '../support/bedtimeSteps';
+import { advanceApp, relaunchApp, renderApp } from '../support/renderApp';
+import { launchDevice, TestDevice } from '../support/testDevice';
 
 const TRIAL_MS = 7 * DAY_MS;
 

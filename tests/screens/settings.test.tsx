@@ -5,10 +5,11 @@ import { SOUNDS } from '@/data/soundCatalog';
 import { FAKE_REFUSAL_MESSAGE, type FakeBillingMode } from '@/dev/billing.fake';
 import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import { DEFAULT_WAKE } from '@/domain/wake';
-import { pressAndSettle } from '@/tests/support/bedtimeSteps';
-import { relaunchApp, renderApp } from '@/tests/support/renderApp';
-import { BEDTIME, launchDevice, TestDevice } from '@/tests/support/testDevice';
 import { DAY_MS, SECOND_MS } from '@/utils/time';
+
+import { pressAndSettle } from '../support/bedtimeSteps';
+import { relaunchApp, renderApp } from '../support/renderApp';
+import { BEDTIME, launchDevice, TestDevice } from '../support/testDevice';
 
 const SETTINGS_URL = { initialUrl: '/settings' };
 
