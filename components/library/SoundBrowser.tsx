@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,8 @@ import { FilterGrid } from './FilterGrid';
 import { FilterStrip } from './FilterStrip';
 import { SoundList } from './SoundList';
 import type { SoundActions } from './soundActions';
+import { LatestItemsContext } from './SoundListCell';
+import { useSoundListItems } from './useSoundListItems';
 
 interface SoundBrowserProps {
   actions: SoundActions;
@@ -33,6 +35,8 @@ export const SoundBrowser = memo(function SoundBrowser({
   const [isTyping, setIsTyping] = useState(false);
   const [filter, setFilter] = useState<SoundFilter>('all');
   const listQuery = query.trim();
+  const latestItems = useSoundListItems(listQuery, filter);
+  const deferredQuery = useDeferredValue(listQuery);
   const FilterPicker = hasTwoPanes ? FilterGrid : FilterStrip;
   // Above the keyboard, the strip would leave no room for results. An active filter stays visible.
   const isCramped = !hasTwoPanes && (isCompactHeight || hasLargeText);
@@ -53,16 +57,18 @@ export const SoundBrowser = memo(function SoundBrowser({
         />
         {!areFiltersHidden && <FilterPicker value={filter} onChange={setFilter} />}
       </View>
-      <FadeIn key={filter} style={styles.fill}>
-        <SoundList
-          query={listQuery}
-          filter={filter}
-          isTyping={isTyping}
-          actions={actions}
-          onQueryChange={setQuery}
-          onFilterChange={setFilter}
-        />
-      </FadeIn>
+      <LatestItemsContext value={latestItems}>
+        <FadeIn key={filter} style={styles.fill}>
+          <SoundList
+            query={deferredQuery}
+            filter={filter}
+            isTyping={isTyping}
+            actions={actions}
+            onQueryChange={setQuery}
+            onFilterChange={setFilter}
+          />
+        </FadeIn>
+      </LatestItemsContext>
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -27,6 +27,8 @@ export function SearchField({
   style,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  // Deferred, so that the first character's results do not wait for the button to mount.
+  const hasClearButton = useDeferredValue(value !== '');
   return (
     <InputBox
       role="searchbox"
@@ -40,7 +42,7 @@ export function SearchField({
       enterKeyHint="search"
       leading={<Icon name="magnify" size={22} color={colors.textSecondary} />}
       trailing={
-        value !== '' && (
+        hasClearButton && (
           <IconButton
             icon="close-circle"
             iconSize={18}
