@@ -38,6 +38,8 @@ export function LogEntryList({
 
   return (
     <SectionList
+      // A new session shifts every row. With outdated row offsets, the list would mount all rows.
+      key={nights[0]?.entries[0]?.id}
       // Focusable, so that a keyboard can scroll rows that are not controls.
       tabIndex={0}
       sections={sections}
