@@ -2,12 +2,12 @@ import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-r
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 
 import { StopConfirmation } from '@/components/player/StopConfirmation';
 import { MessageToast } from '@/components/shell/MessageToast';
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { useAutomaticNavigation } from '@/hooks/useAutomaticNavigation';
 import { colors } from '@/theme';
 
@@ -34,14 +34,16 @@ export default function RootLayout(): ReactElement {
   useAutomaticNavigation();
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <ThemeProvider value={NAVIGATION_THEME}>
         <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-        <StopConfirmation />
+        <SheetHost>
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          <StopConfirmation />
+        </SheetHost>
         <MessageToast />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { useAppContext } from '@/hooks/appContext';
 import { spacing } from '@/theme';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
@@ -69,31 +70,36 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactElement 
 
   return (
     <SafeAreaProvider style={styles.overlay}>
-      <View testID="dev-panel-button" style={styles.openButton}>
-        <IconButton icon="wrench" iconSize={14} label="Developer panel" onPress={openPanel} />
-      </View>
-      <Sheet title="Developer panel" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <SectionHeader title={`Clock: ${new Date(status.now).toLocaleString()}`} />
-        <View style={styles.buttons}>
-          {Object.entries(CLOCK_STEPS_MS).map(([label, stepMs]) =>
-            renderButton(label, () => clock.move(stepMs)),
-          )}
+      <SheetHost>
+        <View testID="dev-panel-button" style={styles.openButton}>
+          <IconButton icon="wrench" iconSize={14} label="Developer panel" onPress={openPanel} />
         </View>
-        <SectionHeader title="Billing" />
-        <View style={styles.buttons}>
-          {FAKE_BILLING_MODES.map((mode) =>
-            renderButton(mode, () => billing.setMode(mode), mode === status.billingMode),
+        <Sheet title="Developer panel" visible={isOpen} onClose={() => setIsOpen(false)}>
+          <SectionHeader title={`Clock: ${new Date(status.now).toLocaleString()}`} />
+          <View style={styles.buttons}>
+            {Object.entries(CLOCK_STEPS_MS).map(([label, stepMs]) =>
+              renderButton(label, () => clock.move(stepMs)),
+            )}
+          </View>
+          <SectionHeader title="Billing" />
+          <View style={styles.buttons}>
+            {FAKE_BILLING_MODES.map((mode) =>
+              renderButton(mode, () => billing.setMode(mode), mode === status.billingMode),
+            )}
+          </View>
+          <SectionHeader title="System alarm" />
+          <View style={styles.buttons}>
+            {FAKE_ALARM_MODES.map((mode) =>
+              renderButton(mode, () => alarmScheduler.setMode(mode), mode === status.alarmMode),
+            )}
+          </View>
+          <SectionHeader title="Data" />
+          {renderButton(
+            'Add sample mixes and nights',
+            () => void addSampleData(stores, clock.now()),
           )}
-        </View>
-        <SectionHeader title="System alarm" />
-        <View style={styles.buttons}>
-          {FAKE_ALARM_MODES.map((mode) =>
-            renderButton(mode, () => alarmScheduler.setMode(mode), mode === status.alarmMode),
-          )}
-        </View>
-        <SectionHeader title="Data" />
-        {renderButton('Add sample mixes and nights', () => void addSampleData(stores, clock.now()))}
-      </Sheet>
+        </Sheet>
+      </SheetHost>
     </SafeAreaProvider>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { TABS } from '@/components/navigation/tabs';
 import { TabView } from '@/components/navigation/TabView';
 import { usePrefetchedTabs } from '@/components/navigation/usePrefetchedTabs';
-import { BedtimeSheets } from '@/components/player/BedtimeSheets';
 
 const TRIGGERS = TABS.map(({ name, href }) => ({ type: 'internal' as const, name, href }));
 
@@ -16,16 +15,14 @@ export default function TabsLayout(): ReactElement {
 
   return (
     <NavigationContent>
-      <BedtimeSheets>
-        <TabView
-          screens={state.routes.map(({ key, name }) => ({
-            name,
-            content: descriptors[key]?.render(),
-          }))}
-          focusedName={state.routes[state.index]?.name ?? 'index'}
-          onNavigate={(name) => navigation.dispatchSync({ type: 'JUMP_TO', payload: { name } })}
-        />
-      </BedtimeSheets>
+      <TabView
+        screens={state.routes.map(({ key, name }) => ({
+          name,
+          content: descriptors[key]?.render(),
+        }))}
+        focusedName={state.routes[state.index]?.name ?? 'index'}
+        onNavigate={(name) => navigation.dispatchSync({ type: 'JUMP_TO', payload: { name } })}
+      />
     </NavigationContent>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BedtimeSheets } from '@/components/player/BedtimeSheets';
 import { NowPlayingBackdrop } from '@/components/player/NowPlayingBackdrop';
 import { NowPlayingLayout } from '@/components/player/NowPlayingLayout';
 import { PlayerControls } from '@/components/player/PlayerControls';
@@ -13,7 +14,7 @@ export default function NowPlayingRoute(): ReactElement {
   const begunWake = useBegunWake();
 
   return (
-    <>
+    <BedtimeSheets>
       <NowPlayingBackdrop isWaking={begunWake !== null} />
       {begunWake ? (
         <NowPlayingLayout
@@ -27,6 +28,6 @@ export default function NowPlayingRoute(): ReactElement {
           controls={<PlayerControls />}
         />
       )}
-    </>
+    </BedtimeSheets>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SoundPickerSheet } from '@/components/library/SoundPickerSheet';
@@ -9,18 +9,22 @@ import { sizes, spacing } from '@/theme';
 import { DraftArtwork } from './DraftArtwork';
 import { DraftEditor } from './DraftEditor';
 import { MixList } from './MixList';
-import { SavedMixModals, type SavedMixModal } from './SavedMixModals';
+import { MixMenu } from './MixMenu';
+import { SavedMixDialogs } from './SavedMixDialogs';
 import { SaveMixDialog } from './SaveMixDialog';
 
 /** The modals are outside the lists, which would take their first tap to dismiss the keyboard. */
 export function MixerContent(): ReactElement {
   const { hasRail, isTablet } = useLayout();
   const [draftModal, setDraftModal] = useState<'picker' | 'save' | null>(null);
-  const [mixModal, setMixModal] = useState<SavedMixModal | null>(null);
+  const [mixModal, setMixModal] = useState<'menu' | 'rename' | 'delete' | null>(null);
   // Outlives the menu, because its dialogs open after it has closed.
   const [menuMix, setMenuMix] = useState<NamedMix | null>(null);
+  // Deferred, so that the menu does not wait for the dialogs to mount.
+  const dialogMix = useDeferredValue(menuMix);
 
   const closeDraftModal = useCallback(() => setDraftModal(null), []);
+  const closeMixModal = useCallback(() => setMixModal(null), []);
   const openMixMenu = useCallback((mix: NamedMix) => {
     setMenuMix(mix);
     setMixModal('menu');
@@ -54,12 +58,18 @@ export function MixerContent(): ReactElement {
       )}
       <SoundPickerSheet visible={draftModal === 'picker'} onClose={closeDraftModal} />
       <SaveMixDialog visible={draftModal === 'save'} onClose={closeDraftModal} />
-      {menuMix && (
-        <SavedMixModals
-          mix={menuMix}
-          openModal={mixModal}
-          onOpen={setMixModal}
-          onClose={() => setMixModal(null)}
+      <MixMenu
+        visible={mixModal === 'menu'}
+        mix={menuMix}
+        onRename={() => setMixModal('rename')}
+        onDelete={() => setMixModal('delete')}
+        onClose={closeMixModal}
+      />
+      {dialogMix && (
+        <SavedMixDialogs
+          mix={dialogMix}
+          openDialog={mixModal === 'menu' ? null : mixModal}
+          onClose={closeMixModal}
         />
       )}
     </>

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  use,
-  useDeferredValue,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 
 import { TimerSheet } from '@/components/timer/TimerSheet';
 import { WakeSheet } from '@/components/wake/WakeSheet';
@@ -22,24 +14,16 @@ export function useOpenSheet(): (name: SheetName) => void {
   return openSheet;
 }
 
-/** Holds the timer and wake sheets above `children`, which must fill the window. */
+/** Holds the timer and wake sheets, so that they stay open when `children` change. */
 export function BedtimeSheets({ children }: { children: ReactNode }): ReactElement {
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  // Deferred, so that the sheet's first frame does not wait for it.
-  const isCovered = useDeferredValue(sheetName !== null);
   const closeSheet = (): void => setSheetName(null);
 
   return (
     <OpenSheetContext value={setSheetName}>
-      <View aria-hidden={isCovered} inert={isCovered} style={styles.fill}>
-        {children}
-      </View>
+      {children}
       <TimerSheet visible={sheetName === 'timer'} onClose={closeSheet} />
       <WakeSheet visible={sheetName === 'wake'} onClose={closeSheet} />
     </OpenSheetContext>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

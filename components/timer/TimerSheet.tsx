@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import type { ModalControlProps } from '@/components/ui/ModalFrame';
+import type { ModalControlProps } from '@/components/ui/modalControlProps';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDraft } from '@/hooks/useDraft';
 import { usePlayback } from '@/hooks/useStores';
@@ -23,7 +23,6 @@ export function TimerSheet({ visible, onClose }: ModalControlProps): ReactElemen
 
   return (
     <Sheet
-      prerendered
       visible={visible}
       onClose={closeDraft}
       title={t('timer.title')}

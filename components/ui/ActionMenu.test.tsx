@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { useState } from 'react';
 
 import { ActionMenu } from './ActionMenu';
+import { SheetHost } from './SheetHost';
 
 function Example({ onRename }: { onRename: () => void }) {
   const [isVisible, setIsVisible] = useState(true);
@@ -20,7 +21,7 @@ afterEach(() => jest.useRealTimers());
 
 test('the selected action runs only after the menu has closed', async () => {
   const onRename = jest.fn();
-  await render(<Example onRename={onRename} />);
+  await render(<Example onRename={onRename} />, { wrapper: SheetHost });
 
   await fireEvent.press(screen.getByRole('button', { name: 'Rename' }));
 

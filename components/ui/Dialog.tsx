@@ -8,9 +8,10 @@ import { colors, radii, shadows, sizes, spacing, type IconName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DialogFrame } from './DialogFrame';
 import { IconTile } from './IconTile';
 import { InlineNote } from './InlineNote';
-import { ModalFrame, type ModalControlProps } from './ModalFrame';
+import type { ModalControlProps } from './modalControlProps';
 
 export interface DialogProps extends ModalControlProps {
   title: string;
@@ -67,13 +68,12 @@ export function Dialog({
   }
 
   return (
-    <ModalFrame
+    <DialogFrame
       visible={visible}
       onClose={onClose}
       onHidden={onHidden}
       onBackdropPress={onBackdropPress}
       label={title}
-      placement="center"
     >
       <View style={[styles.panel, boundsStyle]}>
         <ScrollView
@@ -118,7 +118,7 @@ export function Dialog({
           />
         </View>
       </View>
-    </ModalFrame>
+    </DialogFrame>
   );
 }
 

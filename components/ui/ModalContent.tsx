@@ -1,25 +1,24 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
-export type ModalPlacement = 'bottom' | 'center';
+import { OnScreenContext } from '@/hooks/onScreenContext';
 
 interface ModalContentProps {
-  placement: ModalPlacement;
+  placement: 'bottom' | 'center';
   isClosing: boolean;
   children: ReactNode;
 }
 
-/** A modal that does not slide fades. */
-export function useShouldSlide(placement: ModalPlacement): boolean {
-  return !useReducedMotion() && placement === 'bottom';
-}
-
 /** Positions a modal's panel in the window, clear of the keyboard. */
 export function ModalContent({ placement, isClosing, children }: ModalContentProps): ReactElement {
+  const isOnScreen = use(OnScreenContext);
   return (
     <View style={[styles.layer, isClosing && styles.closing]}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles[placement]]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={isOnScreen}
+        style={[styles.layer, styles[placement]]}
+      >
         <RetainedContent isClosing={isClosing}>{children}</RetainedContent>
       </KeyboardAvoidingView>
     </View>

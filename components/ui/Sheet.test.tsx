@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { Text } from 'react-native';
 
 import { Sheet } from './Sheet';
+import { SheetHost } from './SheetHost';
 
 function Example({
   text = 'Body',
@@ -18,24 +19,44 @@ function Example({
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('a closed sheet does not mount its content', async () => {
-  await render(<Example visible={false} />);
+test('a closed sheet does not show its content', async () => {
+  await render(<Example visible={false} />, { wrapper: SheetHost });
 
   expect(screen.queryByText('Body')).toBeNull();
 });
 
-test("Android's back button requests closing", async () => {
-  const onClose = jest.fn();
-  await render(<Example onClose={onClose} />);
+test('an open sheet goes when its owner unmounts', async () => {
+  await render(<Example />, { wrapper: SheetHost });
 
-  await fireEvent(screen.root!, 'requestClose');
+  await screen.rerender(<Text>Screen</Text>);
 
-  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Body', { includeHiddenElements: true })).toBeNull();
+});
+
+test('an update keeps the order of the sheets', async () => {
+  const secondSheet = <Example visible={false} text="Body 2" />;
+  await render(
+    <>
+      <Example visible={false} text="Body 1" />
+      {secondSheet}
+    </>,
+    { wrapper: SheetHost },
+  );
+
+  await screen.rerender(
+    <>
+      <Example text="Body 1" />
+      {secondSheet}
+    </>,
+  );
+
+  const bodies = screen.getAllByText(/^Body/, { includeHiddenElements: true });
+  expect(bodies.map(({ children }) => children)).toEqual([['Body 1'], ['Body 2']]);
 });
 
 test('the Close button requests closing', async () => {
   const onClose = jest.fn();
-  await render(<Example onClose={onClose} />);
+  await render(<Example onClose={onClose} />, { wrapper: SheetHost });
 
   await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
@@ -44,7 +65,7 @@ test('the Close button requests closing', async () => {
 
 test('onHidden is called after the exit animation', async () => {
   const onHidden = jest.fn();
-  await render(<Example onHidden={onHidden} />);
+  await render(<Example onHidden={onHidden} />, { wrapper: SheetHost });
 
   await screen.rerender(<Example visible={false} onHidden={onHidden} />);
 
@@ -53,7 +74,7 @@ test('onHidden is called after the exit animation', async () => {
 });
 
 test('a closing sheet keeps its last open content', async () => {
-  await render(<Example text="Storm fan" />);
+  await render(<Example text="Storm fan" />, { wrapper: SheetHost });
 
   await screen.rerender(<Example visible={false} text="" />);
 
@@ -61,7 +82,7 @@ test('a closing sheet keeps its last open content', async () => {
 });
 
 test('an error message is an alert inside the sheet', async () => {
-  await render(<Example message={{ tone: 'error', text: 'Not saved' }} />);
+  await render(<Example message={{ tone: 'error', text: 'Not saved' }} />, { wrapper: SheetHost });
 
   expect(screen.getByRole('alert', { name: 'Not saved' })).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** A control between the title and Close. */
   trailing?: ReactNode;
-  /** Pinned above `footer`. A toast would be covered by the modal. */
+  /** Pinned above `footer`. */
   message?: InlineNoteProps | null;
   /** Pinned below the body. */
   footer?: ReactNode;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import type { ModalControlProps } from '@/components/ui/ModalFrame';
+import type { ModalControlProps } from '@/components/ui/modalControlProps';
 import { Sheet } from '@/components/ui/Sheet';
 import { Toggle } from '@/components/ui/Toggle';
 import { useDraft } from '@/hooks/useDraft';
@@ -53,7 +53,6 @@ export function WakeSheet({ visible, onClose }: ModalControlProps): ReactElement
 
   return (
     <Sheet
-      prerendered
       visible={visible}
       onClose={closeSheet}
       title={t('wake.title')}

@@ -85,7 +85,7 @@ export class AppPage {
     await this.page.addStyleTag({ content: '[data-testid="dev-panel-button"] { display: none }' });
     // Prefetching tabs stalls animations, so a moving sheet would look stable enough to click.
     if (await this.page.getByRole('tablist').isVisible()) {
-      await this.page.getByLabel(/^Default timer/).waitFor({ state: 'attached' });
+      await this.page.getByLabel(/^Default timer, /).waitFor({ state: 'attached' });
     }
   }
 }

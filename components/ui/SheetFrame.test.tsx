@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, Text } from 'react-native';
 
-import { PrerenderedModalFrame } from './PrerenderedModalFrame';
+import { SheetFrame } from './SheetFrame';
 import { useAnnouncement } from './useAnnouncement';
 
 const onClose = jest.fn();
@@ -15,9 +15,9 @@ function Counter() {
 
 function Example({ visible }: { visible: boolean }) {
   return (
-    <PrerenderedModalFrame visible={visible} label="Example" placement="bottom" onClose={onClose}>
+    <SheetFrame visible={visible} label="Example" onClose={onClose}>
       <Counter />
-    </PrerenderedModalFrame>
+    </SheetFrame>
   );
 }
 
@@ -68,6 +68,16 @@ test('an opened frame announces its label, then its content', async () => {
     ['Example'],
     ['Warning'],
   ]);
+});
+
+test('opening and closing each dismiss the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderOpened();
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+
+  await screen.rerender(<Example visible={false} />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(2);
 });
 
 test('the content stays during the exit animation, and is hidden after it', async () => {
