@@ -63,14 +63,16 @@ export const SheetFrame = memo(function SheetFrame({
     <>
       {/* Mounted on opening, since Android's back button goes to the last mounted handler. */}
       {(isActive || hasBackdrop) && (
-        <BackdropModal
-          coverScreen={false}
-          isVisible={isActive}
-          onBackdropPress={onClose}
-          onBackButtonPress={onClose}
-          onModalWillShow={() => setHasBackdrop(true)}
-          onModalHide={handleHidden}
-        />
+        <View style={styles.layer}>
+          <BackdropModal
+            coverScreen={false}
+            isVisible={isActive}
+            onBackdropPress={onClose}
+            onBackButtonPress={onClose}
+            onModalWillShow={() => setHasBackdrop(true)}
+            onModalHide={handleHidden}
+          />
+        </View>
       )}
       <View
         role="dialog"
@@ -82,6 +84,8 @@ export const SheetFrame = memo(function SheetFrame({
         style={[styles.layer, !isActive && styles.inactive]}
       >
         <Animated.View
+          // As a style, Reanimated would not pass it on in a form that a browser accepts.
+          pointerEvents="box-none"
           style={[
             styles.content,
             shouldSlide
@@ -109,8 +113,8 @@ export const SheetFrame = memo(function SheetFrame({
 });
 
 const styles = StyleSheet.create({
-  // react-native-modal's container has zIndex 2.
-  layer: { ...StyleSheet.absoluteFill, zIndex: 3, overflow: 'hidden', pointerEvents: 'box-none' },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  // Clips the backdrop and the closed content, which extend below the window.
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  content: { flex: 1 },
   inactive: { pointerEvents: 'none' },
 });
