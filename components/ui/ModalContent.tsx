@@ -13,7 +13,8 @@ interface ModalContentProps {
 export function ModalContent({ placement, isClosing, children }: ModalContentProps): ReactElement {
   const isOnScreen = use(OnScreenContext);
   return (
-    <View style={[styles.layer, isClosing && styles.closing]}>
+    // If it were flattened, `box-only` would reparent the native content as it starts to close.
+    <View collapsable={false} style={[styles.layer, isClosing && styles.closing]}>
       <KeyboardAvoidingView
         behavior="padding"
         enabled={isOnScreen}

@@ -44,7 +44,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <GestureHandlerRootView style={styles.layer}>
-      <View aria-hidden={isCovered} inert={isCovered} style={styles.layer}>
+      {/* If it were flattened, each change of `aria-hidden` would reparent the native screens. */}
+      <View collapsable={false} aria-hidden={isCovered} inert={isCovered} style={styles.layer}>
         <SetSheetsContext value={setSheets}>{children}</SetSheetsContext>
       </View>
       {Object.entries(sheets).map(([id, frameProps]) => (
