@@ -6,8 +6,8 @@ import { useAppContext } from './appContext';
 import { OnScreenContext } from './onScreenContext';
 
 /**
- * Evaluates `selectValue` every second while on screen, and renders only when its result changes.
- * The result must be coarse, such as a count of minutes, and never `now` itself.
+ * Evaluates `selectValue` every second while on screen in the foreground, and renders only when its
+ * result changes. The result must be coarse, such as a count of minutes, and never `now` itself.
  */
 export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (now: number) => Value,

@@ -25,7 +25,7 @@ test('a closed sheet does not show its content', async () => {
   expect(screen.queryByText('Body')).toBeNull();
 });
 
-test('an open sheet goes when its owner unmounts', async () => {
+test('an open sheet is removed when its owner unmounts', async () => {
   await render(<Example />, { wrapper: SheetHost });
 
   await screen.rerender(<Text>Screen</Text>);

@@ -90,7 +90,7 @@ test('the content stays during the exit animation, and is hidden after it', asyn
   expect(screen.queryByText('Count 0')).not.toBeOnTheScreen();
 });
 
-test('the content starts afresh after a close', async () => {
+test('a close resets the state of the content', async () => {
   await renderOpened();
   await fireEvent.press(screen.getByText('Count 0'));
   await screen.rerender(<Example visible={false} />);

@@ -26,8 +26,8 @@ export interface SheetFrameProps extends ModalControlProps {
 }
 
 /**
- * Keeps `children` mounted out of view, so that opening only starts a transition. They lie above
- * react-native-modal, which would unmount them while closed, and start afresh after each close.
+ * Keeps `children` mounted out of view, so that opening only starts a transition. They are not inside
+ * react-native-modal, which would unmount them while closed. Each close resets their state.
  */
 export const SheetFrame = memo(function SheetFrame({
   visible,
